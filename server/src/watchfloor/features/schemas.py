@@ -1,0 +1,140 @@
+"""The API's map features."""
+
+from datetime import date
+from typing import Annotated, Literal
+
+from pydantic import AwareDatetime, BaseModel, ConfigDict, Field
+from pydantic.alias_generators import to_camel
+from typing_extensions import TypeAliasType
+
+from watchfloor.enums import LocationPrecision, Region
+from watchfloor.features import attributes
+from watchfloor.features.attributes import CountryCode, Label
+from watchfloor.features.geojson import MultiLineString, MultiPolygon, Point
+from watchfloor.features.layers import Layer
+
+
+class ApiModel(BaseModel):
+    model_config = ConfigDict(
+        alias_generator=to_camel,
+        validate_by_name=True,
+        json_schema_serialization_defaults_required=True,
+    )
+
+
+class Feature(ApiModel):
+    id: Label
+    name: str
+    region: Region
+    description: str
+    pro_only: bool
+    updated_at: AwareDatetime
+    source: str
+    checked_at: date | None = Field(description="Null when the facts were not checked.")
+
+
+class PointFeature(Feature):
+    geometry: Point
+
+
+class FeatureReference(ApiModel):
+    id: str
+    name: str
+
+
+class CableLanding(ApiModel):
+    name: Label
+    country_code: CountryCode
+
+
+class VulnerabilityPart(ApiModel):
+    count: int
+    score: int
+    max_score: int
+
+
+class RedundancyPart(ApiModel):
+    """count and countryCode are null when every landing country has more than five cables."""
+
+    count: int | None = Field(description="Cables in service in the least connected country.")
+    country_code: CountryCode | None
+    score: int
+    max_score: int
+
+
+class VulnerabilityParts(ApiModel):
+    chokepoints: VulnerabilityPart
+    conflicts: VulnerabilityPart
+    redundancy: RedundancyPart
+
+
+class ConflictFeature(attributes.ConflictAttributes, Feature):
+    layer: Literal[Layer.CONFLICT]
+    geometry: MultiPolygon
+
+
+class BaseFeature(attributes.BaseAttributes, PointFeature):
+    layer: Literal[Layer.BASE]
+
+
+class ChokepointFeature(attributes.ChokepointAttributes, PointFeature):
+    layer: Literal[Layer.CHOKEPOINT]
+    nearby_cables: list[FeatureReference]
+    nearby_pipelines: list[FeatureReference]
+
+
+class NuclearFeature(attributes.NuclearAttributes, PointFeature):
+    layer: Literal[Layer.NUCLEAR]
+
+
+class PipelineFeature(attributes.PipelineAttributes, Feature):
+    layer: Literal[Layer.PIPELINE]
+    geometry: MultiLineString
+
+
+class CableFeature(attributes.CableAttributes, Feature):
+    layer: Literal[Layer.CABLE]
+    geometry: MultiLineString
+    landings: list[CableLanding] = Field(min_length=2)
+    vulnerability: int = Field(ge=0, le=100)
+    vulnerability_parts: VulnerabilityParts
+
+
+class CyberFeature(attributes.CyberAttributes, PointFeature):
+    layer: Literal[Layer.CYBER]
+
+
+class MovementFeature(attributes.MovementAttributes, PointFeature):
+    """A standing deployment, or, when newsId is set, a movement that an article reports."""
+
+    layer: Literal[Layer.MOVEMENT]
+    news_id: str | None = None
+    occurred_at: AwareDatetime | None = None
+    precision: LocationPrecision | None = None
+
+
+class EnergyFeature(attributes.EnergyAttributes, PointFeature):
+    layer: Literal[Layer.ENERGY]
+
+
+MapFeature = TypeAliasType(
+    "MapFeature",
+    Annotated[
+        ConflictFeature
+        | BaseFeature
+        | ChokepointFeature
+        | NuclearFeature
+        | PipelineFeature
+        | CableFeature
+        | CyberFeature
+        | MovementFeature
+        | EnergyFeature,
+        Field(discriminator="layer"),
+    ],
+)
+
+
+class FeatureBundle(ApiModel):
+    version: str = Field(description="A content hash. The ETag is this value in double quotes.")
+    layer_counts: dict[Layer, int] = Field(description="Covers locked layers too.")
+    features: list[MapFeature]
