@@ -1,0 +1,65 @@
+import { Asset } from 'expo-asset';
+import { divIcon, type LeafletEvent } from 'leaflet';
+import { useMemo, useState } from 'react';
+import { createPortal } from 'react-dom';
+import { Marker } from 'react-leaflet';
+
+import type { MarkerProps } from '@/device/mapPrimitives.types';
+
+import { convertToLeaflet } from './camera';
+
+const ANDROID_DEFAULT_ANCHOR = { x: 0.5, y: 1 };
+// Leaflet adds a marker's y position in pixels to its z-index offset.
+const Z_INDEX_STEP = 10_000;
+const EMPTY_ICON = divIcon({ className: '', iconSize: [0, 0] });
+
+function MarkerImage({ image }: Required<Pick<MarkerProps, 'image'>>) {
+  const uri = typeof image === 'object' ? image.uri : Asset.fromModule(image).uri;
+  // Android draws one bitmap pixel on one screen pixel.
+  return <img alt="" srcSet={`${uri} ${window.devicePixelRatio}x`} style={{ display: 'block' }} />;
+}
+
+export function LeafletMarker({
+  accessibilityLabel,
+  anchor = ANDROID_DEFAULT_ANCHOR,
+  children,
+  coordinate: { latitude, longitude },
+  image,
+  onPress,
+  opacity = 1,
+  stopPropagation = false,
+  testID,
+  zIndex = 0,
+}: MarkerProps) {
+  const [iconElement, setIconElement] = useState<HTMLElement>();
+  const position = useMemo(() => convertToLeaflet({ latitude, longitude }), [latitude, longitude]);
+
+  const content = (
+    <div
+      className="map-marker"
+      role={accessibilityLabel ? 'button' : undefined}
+      aria-label={accessibilityLabel}
+      data-testid={testID}
+      style={{ translate: `${-anchor.x * 100}% ${-anchor.y * 100}%` }}
+    >
+      {image ? <MarkerImage image={image} /> : children}
+    </div>
+  );
+
+  return (
+    <Marker
+      position={position}
+      icon={EMPTY_ICON}
+      keyboard={false}
+      opacity={opacity}
+      zIndexOffset={zIndex * Z_INDEX_STEP}
+      bubblingMouseEvents={!stopPropagation}
+      eventHandlers={{
+        add: (event: LeafletEvent) => setIconElement(event.target.getElement()),
+        click: () => onPress?.(),
+      }}
+    >
+      {iconElement && createPortal(content, iconElement)}
+    </Marker>
+  );
+}
