@@ -43,3 +43,14 @@ class PhraseIndex(Generic[Value]):
                     matches.append(PhraseMatch(start, end, self._values[phrase]))
                     break
         return matches
+
+    def find_overlapping_matches(self, words: tuple[str, ...]) -> list[PhraseMatch[Value]]:
+        """Return every match from left to right, the longest first at each index."""
+        lengths = self._lengths_by_first_word
+        return [
+            PhraseMatch(start, start + length, self._values[phrase])
+            for start, word in enumerate(words)
+            if word in lengths
+            for length in lengths[word]
+            if (phrase := words[start : start + length]) in self._values and len(phrase) == length
+        ]

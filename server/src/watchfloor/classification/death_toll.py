@@ -1,0 +1,69 @@
+"""Extracts the number of deaths that a text reports."""
+
+import re
+from typing import NamedTuple
+
+MAX_KEYWORD_WORD_COUNT = 5
+
+_UNITS = "one|two|three|four|five|six|seven|eight|nine"
+_TEENS = "ten|eleven|twelve|thirteen|fourteen|fifteen|sixteen|seventeen|eighteen|nineteen"
+_TENS = "twenty|thirty|forty|fifty|sixty|seventy|eighty|ninety"
+_NUMBER_WORDS = {
+    **{word: value for value, word in enumerate(f"{_UNITS}|{_TEENS}".split("|"), start=1)},
+    **{word: 10 * value for value, word in enumerate(_TENS.split("|"), start=2)},
+    # A vague quantity has its minimum value.
+    **{"dozen": 12, "dozens": 24, "scores": 40, "hundred": 100, "hundreds": 200, "thousands": 2000},
+}
+_NON_PERSON_UNITS = "years?|months?|weeks?|days?|hours?|percent|per|km|miles?|birds|cattle|animals"
+_COUNT = (
+    rf"(?!(?:19|20)(?!00)\d\d\b)(?P<count>[0-9]{{1,6}}|{'|'.join(_NUMBER_WORDS)})"
+    rf"(?: (?:{_UNITS}))?\b(?!\.\d| (?:{_NON_PERSON_UNITS})\b)"
+)
+_QUALIFIER = (
+    "(?:(?:at least|more than|over|nearly|almost|about|around|some|up to|as many as|another"
+    "|an estimated|a further|a) )*"
+)
+# These words end the noun phrase that a count modifies: "50 injured as gunman shot dead".
+_CLAUSE_WORDS = (
+    "injured|wounded|hurt|missing|displaced|evacuated|arrested|detained|rescued|flee|mourn|attend"
+    "|gather|protest|rally|march|as|after|in|on|at|for|to|over|with|but|that|when|since|from|by"
+    f"|drones|missiles|strikes?|attacks?|magnitude|{_UNITS}|[0-9]+"
+)
+_NOUN_PHRASE = rf"(?:(?!(?:{_CLAUSE_WORDS}) )\w+ ){{0,4}}?(?:including (?:\w+ ){{1,6}}?)?"
+_TOLL_VERBS = "to|at|past|passes|tops|reaches|reached|hits|exceeds|surpasses|nears|above|crosses"
+_PATTERNS = (
+    re.compile(rf"(?P<word>\bkill(?:s|ed|ing)?|\bmassacred?) {_QUALIFIER}{_COUNT}"),
+    re.compile(
+        rf"(?<![\w.]){_COUNT} {_NOUN_PHRASE}"
+        r"(?P<word>killed|dead|die|died|deaths|fatalities|massacred)\b"
+    ),
+    re.compile(rf"(?P<word>\btoll) (?:\w+ ){{0,8}}?(?:{_TOLL_VERBS}) {_QUALIFIER}{_COUNT}"),
+)
+# Testing for these words first spares most texts the slower patterns.
+_DEATH_WORDS = frozenset(
+    {"kill", "kills", "killed", "killing", "massacre", "massacred"}
+    | {"dead", "die", "died", "deaths", "fatalities", "toll"}
+)
+
+
+class DeathToll(NamedTuple):
+    death_count: int
+    keywords: tuple[str, ...]
+
+
+def find_death_toll(words: tuple[str, ...]) -> DeathToll | None:
+    """Return the highest death toll in words, or None if there is none."""
+    if _DEATH_WORDS.isdisjoint(words):
+        return None
+    text = " ".join(words)
+    tolls = (_parse_match(match) for pattern in _PATTERNS for match in pattern.finditer(text))
+    return max(tolls, default=None)
+
+
+def _parse_match(match: re.Match[str]) -> DeathToll:
+    count = match["count"]
+    is_short = len(match[0].split()) <= MAX_KEYWORD_WORD_COUNT
+    return DeathToll(
+        death_count=_NUMBER_WORDS.get(count) or int(count),
+        keywords=(match[0],) if is_short else (match["word"], count),
+    )
