@@ -1,0 +1,1 @@
+"""Invented news and quakes for development and tests, dated relative to the current time."""

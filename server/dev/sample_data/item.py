@@ -1,0 +1,40 @@
+"""The sample item type, and the text helpers that its builders share."""
+
+import re
+import tomllib
+from collections.abc import Mapping, Sequence
+from dataclasses import dataclass
+from datetime import datetime
+from functools import cache
+from pathlib import Path
+from random import Random
+from typing import Any
+
+DATA_DIRECTORY = Path(__file__).parent / "data"
+
+Vocabulary = Mapping[str, Sequence[str]]
+
+
+@dataclass(frozen=True)
+class SampleItem:
+    source_id: str
+    slug: str
+    title: str
+    summary: str
+    published_at: datetime
+
+
+@cache
+def load_data_file(name: str) -> dict[str, Any]:
+    return tomllib.loads((DATA_DIRECTORY / f"{name}.toml").read_text(encoding="utf-8"))
+
+
+def build_slug(title: str) -> str:
+    return "-".join(re.findall(r"[a-z0-9]+", title.lower()))
+
+
+def render_template(template: str, vocabulary: Vocabulary, random: Random) -> str:
+    """Replace each {name} with an entry of vocabulary[name], and each [a|b] with a or b."""
+    text = re.sub(r"\{(\w+)\}", lambda match: random.choice(vocabulary[match[1]]), template)
+    text = re.sub(r"\[(.+?)\]", lambda match: random.choice(match[1].split("|")), text)
+    return text[0].upper() + text[1:]
