@@ -1,0 +1,1 @@
+"""Country-pair tension scores, the global alert tier and the defence activity index."""

@@ -1,0 +1,37 @@
+"""The scored rivalries and the phrases of the activity index."""
+
+import tomllib
+from collections.abc import Collection
+from dataclasses import dataclass
+from importlib.resources import files
+
+from watchfloor.classification.phrases import PhraseIndex
+from watchfloor.classification.tokens import tokenize
+
+
+@dataclass(frozen=True)
+class CountryPair:
+    id: str
+    name: str
+    country_a: str
+    country_b: str
+
+
+_catalog = tomllib.loads(
+    files("watchfloor.tension").joinpath("data/catalog.toml").read_text(encoding="utf-8")
+)
+_activity_phrases = PhraseIndex((phrase, phrase) for phrase in _catalog["activity_phrases"])
+
+PAIRS = tuple(
+    CountryPair(pair_id, name, *pair_id.split("-")) for pair_id, name in _catalog["pairs"].items()
+)
+
+
+def find_pair_ids(countries: Collection[str]) -> list[str]:
+    return [
+        pair.id for pair in PAIRS if pair.country_a in countries and pair.country_b in countries
+    ]
+
+
+def has_activity_phrase(*, title: str, summary: str) -> bool:
+    return any(_activity_phrases.find_matches(tokenize(text).words) for text in (title, summary))
