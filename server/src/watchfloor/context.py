@@ -1,0 +1,31 @@
+"""The per-process state that every route and task receives."""
+
+from collections.abc import Callable
+from datetime import datetime
+from typing import Concatenate, ParamSpec
+
+from watchfloor.broker import get_task_name
+from watchfloor.database import Database
+from watchfloor.dependencies import Dependencies
+from watchfloor.settings import Settings
+
+P = ParamSpec("P")
+
+
+class Context:
+    def __init__(self, settings: Settings, dependencies: Dependencies) -> None:
+        self.settings = settings
+        self.dependencies = dependencies
+        self.database = Database(settings.database_url)
+
+    def get_time(self) -> datetime:
+        return self.dependencies.clock()
+
+    def enqueue_task(
+        self, task: Callable[Concatenate["Context", P], None], *args: P.args, **kwargs: P.kwargs
+    ) -> None:
+        """Ask a worker to run task with JSON arguments. Never blocks and never raises.
+
+        The message can be lost, so commit the job as a row first and schedule a sweep for it.
+        """
+        self.dependencies.task_queue.send_task(get_task_name(task), args, kwargs)

@@ -1,0 +1,26 @@
+"""The outermost edges of the server. An entry point builds them and passes them in."""
+
+from collections.abc import Callable
+from dataclasses import dataclass
+from datetime import UTC, datetime
+
+from watchfloor.broker import CeleryTaskQueue, TaskQueue
+from watchfloor.fetching.addresses import is_public_address
+from watchfloor.fetching.fetcher import Fetcher
+from watchfloor.settings import Settings
+
+
+@dataclass(frozen=True, kw_only=True)
+class Dependencies:
+    clock: Callable[[], datetime]
+    fetcher: Fetcher
+    task_queue: TaskQueue
+
+
+def create_dependencies(settings: Settings) -> Dependencies:
+    """Build the production dependencies. No connection is opened until first use."""
+    return Dependencies(
+        clock=lambda: datetime.now(UTC),
+        fetcher=Fetcher(address_policy=is_public_address),
+        task_queue=CeleryTaskQueue(settings.broker_url),
+    )

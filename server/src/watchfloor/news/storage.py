@@ -1,0 +1,41 @@
+"""Writes to the news tables."""
+
+from collections.abc import Sequence
+
+from sqlalchemy import func, select
+from sqlalchemy.orm import Session
+
+from watchfloor.database import acquire_transaction_lock
+from watchfloor.live.schemas import Resource
+from watchfloor.live.service import mark_resource_changed
+from watchfloor.news.models import NewsItemRecord
+from watchfloor.news.sort_keys import SORT_KEYS_PER_SECOND, compute_min_sort_key
+
+
+def lock_news(session: Session) -> None:
+    """Exclude other writers of news until the transaction ends."""
+    acquire_transaction_lock(session, NewsItemRecord.__tablename__)
+
+
+def insert_items(session: Session, items: Sequence[NewsItemRecord]) -> None:
+    """Assign each item's sort_key and ingestion_number, in the given order, and insert it."""
+    lock_news(session)
+    last_number = session.scalar(select(func.max(NewsItemRecord.ingestion_number))) or 0
+    next_sort_keys: dict[int, int] = {}
+    for ingestion_number, item in enumerate(items, start=last_number + 1):
+        min_key = compute_min_sort_key(item.published_at)
+        item.sort_key = next_sort_keys.get(min_key) or _find_next_sort_key(session, min_key)
+        item.ingestion_number = ingestion_number
+        next_sort_keys[min_key] = item.sort_key + 1
+    session.add_all(items)
+    session.flush()
+    mark_resource_changed(session, Resource.NEWS)
+
+
+def _find_next_sort_key(session: Session, min_key: int) -> int:
+    last_key = session.scalar(
+        select(func.max(NewsItemRecord.sort_key)).where(
+            NewsItemRecord.sort_key.between(min_key, min_key + SORT_KEYS_PER_SECOND - 1)
+        )
+    )
+    return min_key if last_key is None else last_key + 1

@@ -1,0 +1,59 @@
+"""The Celery application: every background task and its schedule."""
+
+from collections.abc import Callable
+from datetime import timedelta
+
+from celery import Celery
+
+from watchfloor.broker import create_celery_client, delete_consumed_messages, get_task_name
+from watchfloor.context import Context
+from watchfloor.dependencies import Dependencies
+from watchfloor.settings import Settings
+
+DEFAULT_THREAD_COUNT = 16
+
+
+def prune_broker(context: Context) -> None:
+    delete_consumed_messages(context.settings.broker_url)
+
+
+# A task is a function whose first parameter is the Context. It maps to its interval, or to None
+# if only Context.enqueue_task starts it. Runs can overlap and repeat, so a task is idempotent.
+TASK_INTERVALS: dict[Callable[..., None], timedelta | None] = {
+    prune_broker: timedelta(minutes=10),
+}
+
+
+def create_celery_app(settings: Settings, dependencies: Dependencies) -> Celery:
+    context = Context(settings, dependencies)
+    celery = create_celery_client(settings.broker_url)
+    for task in TASK_INTERVALS:
+        _register_task(celery, task, context)
+    celery.conf.beat_schedule = {
+        get_task_name(task): {
+            "task": get_task_name(task),
+            "schedule": interval,
+            # A worker that was down skips the backlog and runs only the newest message.
+            "options": {"expires": interval.total_seconds()},
+        }
+        for task, interval in TASK_INTERVALS.items()
+        if interval is not None
+    }
+    return celery
+
+
+def run_worker(celery: Celery, *, thread_count: int = DEFAULT_THREAD_COUNT) -> None:
+    celery.worker_main(["--quiet", "worker", "--pool=threads", f"--concurrency={thread_count}"])
+
+
+def run_scheduler(celery: Celery) -> None:
+    """Send every periodic task once, since beat waits a full interval first, then run beat."""
+    for name in celery.conf.beat_schedule:
+        celery.send_task(name)
+    celery.start(["--quiet", "beat", "--scheduler=celery.beat:Scheduler"])
+
+
+def _register_task(celery: Celery, task: Callable[..., None], context: Context) -> None:
+    @celery.task(name=get_task_name(task), shared=False)
+    def run_task(*args: object, **kwargs: object) -> None:
+        task(context, *args, **kwargs)
