@@ -28,3 +28,8 @@ def test_phrase_does_not_match_inside_a_word():
 
 def test_phrase_does_not_span_sentences():
     assert find_matches("They fled south. Sudan objects") == [(4, 5, "SD")]
+
+
+def test_overlapping_lookup_returns_contained_phrases():
+    matches = INDEX.find_overlapping_matches(("south", "sudan", "niger"))
+    assert matches == [(0, 2, "SS"), (1, 2, "SD"), (2, 3, "NE")]

@@ -3,6 +3,8 @@
 import re
 from typing import NamedTuple
 
+from watchfloor.classification.phrases import PhraseMatch
+
 MAX_KEYWORD_WORD_COUNT = 5
 
 _UNITS = "one|two|three|four|five|six|seven|eight|nine"
@@ -27,17 +29,28 @@ _QUALIFIER = (
 _CLAUSE_WORDS = (
     "injured|wounded|hurt|missing|displaced|evacuated|arrested|detained|rescued|flee|mourn|attend"
     "|gather|protest|rally|march|as|after|in|on|at|for|to|over|with|but|that|when|since|from|by"
-    f"|drones|missiles|strikes?|attacks?|magnitude|{_UNITS}|[0-9]+"
+    "|which|who|could|would|will|might"
+    f"|drones|missiles|strikes?|attacks?|crash|fire|magnitude|{_UNITS}|[0-9]+"
 )
 _NOUN_PHRASE = rf"(?:(?!(?:{_CLAUSE_WORDS}) )\w+ ){{0,4}}?(?:including (?:\w+ ){{1,6}}?)?"
 _TOLL_VERBS = "to|at|past|passes|tops|reaches|reached|hits|exceeds|surpasses|nears|above|crosses"
+# In "3 killed, 40 injured", the count after "killed" belongs to the next clause.
+_NOT_SURVIVORS = (
+    "(?!(?: (?:people|others|more|are|were|still))*"
+    " (?:injured|wounded|hurt|missing|displaced|evacuated|arrested|abducted|flee)(?! [0-9]))"
+)
+_NOT_DESIGNATION = "".join(
+    rf"(?<!\b{word} )" for word in ("aged", "boeing", "covid", "f", "flight", "mig", "su")
+)
 _PATTERNS = (
-    re.compile(rf"(?P<word>\bkill(?:s|ed|ing)?|\bmassacred?) {_QUALIFIER}{_COUNT}"),
+    re.compile(rf"\b(?P<word>kill(?:s|ed|ing)?|massacred?) {_QUALIFIER}{_COUNT}{_NOT_SURVIVORS}"),
     re.compile(
-        rf"(?<![\w.]){_COUNT} {_NOUN_PHRASE}"
+        rf"(?<![\w.]){_NOT_DESIGNATION}{_COUNT} {_NOUN_PHRASE}"
         r"(?P<word>killed|dead|die|died|deaths|fatalities|massacred)\b"
     ),
-    re.compile(rf"(?P<word>\btoll) (?:\w+ ){{0,8}}?(?:{_TOLL_VERBS}) {_QUALIFIER}{_COUNT}"),
+    re.compile(
+        rf"\b(?P<word>(?:death )?toll) (?:\w+ ){{0,8}}?(?:{_TOLL_VERBS}) {_QUALIFIER}{_COUNT}"
+    ),
 )
 # Testing for these words first spares most texts the slower patterns.
 _DEATH_WORDS = frozenset(
@@ -51,19 +64,20 @@ class DeathToll(NamedTuple):
     keywords: tuple[str, ...]
 
 
-def find_death_toll(words: tuple[str, ...]) -> DeathToll | None:
-    """Return the highest death toll in words, or None if there is none."""
+def find_death_tolls(words: tuple[str, ...]) -> list[PhraseMatch[DeathToll]]:
+    """Match "kills 20", "20 people dead" and "toll rises to 20" in tokenized text."""
     if _DEATH_WORDS.isdisjoint(words):
-        return None
+        return []
     text = " ".join(words)
-    tolls = (_parse_match(match) for pattern in _PATTERNS for match in pattern.finditer(text))
-    return max(tolls, default=None)
+    return [_parse_match(match) for pattern in _PATTERNS for match in pattern.finditer(text)]
 
 
-def _parse_match(match: re.Match[str]) -> DeathToll:
+def _parse_match(match: re.Match[str]) -> PhraseMatch[DeathToll]:
+    start = match.string.count(" ", 0, match.start())
+    word_count = len(match[0].split())
     count = match["count"]
-    is_short = len(match[0].split()) <= MAX_KEYWORD_WORD_COUNT
-    return DeathToll(
+    toll = DeathToll(
         death_count=_NUMBER_WORDS.get(count) or int(count),
-        keywords=(match[0],) if is_short else (match["word"], count),
+        keywords=(match[0],) if word_count <= MAX_KEYWORD_WORD_COUNT else (match["word"], count),
     )
+    return PhraseMatch(start, start + word_count, toll)

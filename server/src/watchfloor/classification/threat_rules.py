@@ -1,8 +1,8 @@
 """Loads threat_rules.toml, whose header describes the format."""
 
 import tomllib
-from collections.abc import Iterator
 from dataclasses import dataclass
+from enum import StrEnum
 from functools import cache
 from itertools import product
 from pathlib import Path
@@ -13,29 +13,37 @@ from watchfloor.classification.tokens import tokenize
 from watchfloor.enums import THREAT_RANK, Threat
 
 RULES_PATH = Path(__file__).with_suffix(".toml")
-DEATH_TOLL_GROUP = "death_toll"
-EXCEPTION_GROUP = "exception"
+
+
+class Scope(StrEnum):
+    TITLE_LEAD = "title_lead"
+    TITLE = "title"
+    SUMMARY_LEAD = "summary_lead"
+    TEXT = "text"
+
+
+# A term group and the scope in which one of its terms occurs.
+Condition = tuple[Scope, str]
 
 
 class Term(NamedTuple):
-    phrase: str
+    keywords: tuple[str, ...]
     groups: set[str]
 
 
 @dataclass(frozen=True, slots=True)
 class Rule:
     threat: Threat
-    title_groups: frozenset[str]
-    text_groups: frozenset[str]
-    excluded_groups: frozenset[str]
-    min_deaths: int
+    required: frozenset[Condition]
+    excluded: frozenset[Condition]
 
 
 class RuleSet(NamedTuple):
     """`rules` is sorted by descending threat, then in file order."""
 
-    terms: PhraseIndex[Term]
     rules: list[Rule]
+    terms: PhraseIndex[Term]
+    min_deaths_by_group: dict[str, int]
 
 
 @cache
@@ -44,35 +52,49 @@ def load_rule_set() -> RuleSet:
 
 
 def parse_rule_set(source: str) -> RuleSet:
-    """Parse TOML source; raise ValueError if a rule names an undefined term group."""
+    """Parse TOML source; raise ValueError for an undefined level, scope or term group."""
     document = tomllib.loads(source)
+    defined_groups = {*document["terms"], *document["death_tolls"]}
     rules = [
-        Rule(
-            threat=Threat(table["threat"]),
-            title_groups=frozenset(table.get("title", ())),
-            text_groups=frozenset(table.get("text", ())),
-            excluded_groups=frozenset(table.get("unless", ())),
-            min_deaths=table.get("min_deaths", 0),
-        )
-        for table in document["rules"]
+        _parse_rule(Threat(level), table, defined_groups)
+        for level, tables in document["rules"].items()
+        for table in tables
     ]
-    for rule_number, rule in enumerate(rules, start=1):
-        groups = rule.title_groups | rule.text_groups | rule.excluded_groups
-        if undefined_groups := groups - {DEATH_TOLL_GROUP, *document["terms"]}:
-            raise ValueError(f"rule {rule_number} has undefined groups {sorted(undefined_groups)}")
     rules.sort(key=lambda rule: THREAT_RANK[rule.threat], reverse=True)
-    return RuleSet(_build_term_index(document["terms"]), rules)
+    return RuleSet(rules, _build_term_index(document["terms"]), document["death_tolls"])
+
+
+def _parse_rule(threat: Threat, table: dict[str, list[str]], defined_groups: set[str]) -> Rule:
+    if (
+        undefined_groups := {group for groups in table.values() for group in groups}
+        - defined_groups
+    ):
+        raise ValueError(f"{threat} rule {table} has undefined groups {sorted(undefined_groups)}")
+    return Rule(
+        threat=threat,
+        required=frozenset(
+            (Scope(key), group) for key in table.keys() - {"unless"} for group in table[key]
+        ),
+        excluded=frozenset((Scope.TITLE, group) for group in table.get("unless", ())),
+    )
 
 
 def _build_term_index(patterns_by_group: dict[str, list[str]]) -> PhraseIndex[Term]:
+    phrases_by_group: dict[str, list[str]] = {}
     terms: dict[tuple[str, ...], Term] = {}
     for group, patterns in patterns_by_group.items():
-        for pattern in patterns:
-            for phrase in _expand_pattern(pattern):
-                terms.setdefault(tokenize(phrase).words, Term(phrase, set())).groups.add(group)
-    return PhraseIndex((term.phrase, term) for term in terms.values())
+        phrases_by_group[group] = [
+            phrase for pattern in patterns for phrase in _expand_pattern(pattern, phrases_by_group)
+        ]
+        for phrase in phrases_by_group[group]:
+            terms.setdefault(tokenize(phrase).words, Term((phrase,), set())).groups.add(group)
+    return PhraseIndex((term.keywords[0], term) for term in terms.values())
 
 
-def _expand_pattern(pattern: str) -> Iterator[str]:
-    """Expand alternatives: "air raid/raids" gives "air raid" and "air raids"."""
-    return map(" ".join, product(*(word.split("/") for word in pattern.split())))
+def _expand_pattern(pattern: str, phrases_by_group: dict[str, list[str]]) -> list[str]:
+    """Expand "air raid/raids" to "air raid" and "air raids", and "@name" to a group's phrases."""
+    alternatives = (
+        phrases_by_group[word[1:]] if word.startswith("@") else word.split("/")
+        for word in pattern.split()
+    )
+    return [" ".join(words) for words in product(*alternatives)]

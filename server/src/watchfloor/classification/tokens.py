@@ -10,8 +10,12 @@ SENTENCE_BREAK = "."
 _ABBREVIATIONS = ("[A-Za-z]", "(?:Dr|Jr|Lt|Mr|Ms|Mt|St|vs)", "(?:Col|Gen|Gov|Mrs|Rep|Sen|Oct)")
 _AFTER_ABBREVIATION = "|".join(rf"(?<=\b{pattern}\.)" for pattern in _ABBREVIATIONS)
 # Each alternative starts with a literal, which lets the regex engine skip all other characters.
-_IGNORED_PUNCTUATION = re.compile(
-    rf"\.(?:{_AFTER_ABBREVIATION})|,(?<=\d,)(?=\d{{3}}\b)|'(?<=\w')(?:[sS]\b|(?=\w))"
+_IGNORED_TEXT = re.compile(
+    rf"\.(?:{_AFTER_ABBREVIATION})"
+    r"|,(?<=\d,)(?=\d{3}\b)"
+    r"|'(?<=\w')(?:[sS]\b|(?=\w))"
+    # Without its commas, the age in "Man, 45, killed" would be parsed as a death toll.
+    r"|,(?<=[a-z],) \d{1,3},(?= )"
 )
 _COMBINING_MARK = re.compile("[\u0300-\u036f]")
 _TOKEN = re.compile(r"\d+\.\d+|\w+|\.")
@@ -35,7 +39,7 @@ def tokenize(text: str) -> Tokens:
     abbreviation and a thousands separator are removed: "U.S.-led", "Iran's", "Sana'a" and "1,200"
     give "us", "led", "iran", "sanaa" and "1200".
     """
-    text = _IGNORED_PUNCTUATION.sub("", text if text.isascii() else _fold_accents(text))
+    text = _IGNORED_TEXT.sub("", text if text.isascii() else _fold_accents(text))
     for character in _SENTENCE_PUNCTUATION:
         text = text.replace(character, f" {SENTENCE_BREAK} ")
     spellings = _TOKEN.findall(text)
