@@ -27,3 +27,6 @@ class MultiLineString(BaseModel):
 class MultiPolygon(BaseModel):
     type: Literal["MultiPolygon"]
     coordinates: list[Rings] = Field(min_length=1)
+
+
+Geometry = Point | MultiLineString | MultiPolygon

@@ -3,7 +3,7 @@
 from datetime import date
 from typing import Annotated, Literal
 
-from pydantic import AwareDatetime, BaseModel, ConfigDict, Field
+from pydantic import AwareDatetime, BaseModel, ConfigDict, Field, computed_field
 from pydantic.alias_generators import to_camel
 from typing_extensions import TypeAliasType
 
@@ -95,9 +95,15 @@ class PipelineFeature(attributes.PipelineAttributes, Feature):
 class CableFeature(attributes.CableAttributes, Feature):
     layer: Literal[Layer.CABLE]
     geometry: MultiLineString
-    landings: list[CableLanding] = Field(min_length=2)
-    vulnerability: int = Field(ge=0, le=100)
+    landings: list[CableLanding] = Field(
+        min_length=2, description="The main landings; a large system may have more."
+    )
     vulnerability_parts: VulnerabilityParts
+
+    @computed_field(description="From 0 to 100.")
+    def vulnerability(self) -> int:
+        parts = self.vulnerability_parts
+        return parts.chokepoints.score + parts.conflicts.score + parts.redundancy.score
 
 
 class CyberFeature(attributes.CyberAttributes, PointFeature):

@@ -1,0 +1,19 @@
+"""The catalog as standard GeoJSON, for GIS tools."""
+
+from collections.abc import Iterable
+
+import orjson
+
+from watchfloor.features.schemas import MapFeature
+
+
+def serialize_feature_collection(features: Iterable[MapFeature]) -> bytes:
+    return orjson.dumps(
+        {"type": "FeatureCollection", "features": [_to_geojson(feature) for feature in features]}
+    )
+
+
+def _to_geojson(feature: MapFeature) -> dict[str, object]:
+    properties = feature.model_dump(mode="json", by_alias=True)
+    geometry = properties.pop("geometry")
+    return {"type": "Feature", "id": feature.id, "geometry": geometry, "properties": properties}
