@@ -1,0 +1,68 @@
+import json
+import subprocess
+import sys
+
+import pytest
+from typer.testing import CliRunner
+
+from watchfloor.cli import app
+
+VALID_LINE = b'{"title": "Missile strike hits Kharkiv"}\n'
+
+
+def run_classify(content, *arguments):
+    return CliRunner().invoke(app, ["classify", *arguments], input=content)
+
+
+def test_item_is_printed_with_its_classification():
+    assert json.loads(run_classify(VALID_LINE).stdout) == {
+        "threat": "critical",
+        "keywords": ["missile strike"],
+        "region": "europe",
+        "countries": ["UA"],
+    }
+
+
+def test_stories_flag_adds_story_ids_in_input_order():
+    content = (
+        b'{"title": "Missile strike hits Kharkiv", "published_at": "2026-03-01T12:00:00Z"}\n'
+        b'{"title": "Peru elects president", "published_at": "2026-03-01T11:00:00+01:00"}\n'
+        b'{"title": "Kharkiv hit by missile strike", "published_at": "2026-03-01T09:00:00"}\n'
+    )
+    lines = run_classify(content, "--stories").stdout.splitlines()
+    assert [json.loads(line)["story_id"] for line in lines] == ["3", "2", "3"]
+
+
+def test_byte_order_mark_crlf_and_blank_lines_do_not_change_the_output():
+    content = b"\xef\xbb\xbf" + VALID_LINE.replace(b"\n", b"\r\n\r\n")
+    assert run_classify(content).stdout == run_classify(VALID_LINE).stdout
+
+
+def test_empty_input_prints_nothing():
+    result = run_classify(b"", "--stories")
+    assert (result.exit_code, result.stdout) == (0, "")
+
+
+@pytest.mark.parametrize(
+    ("line", "expected"),
+    [
+        (b"{title", "line 2: not UTF-8 JSON"),
+        ('{"title": "Bogotá"}'.encode("cp1252"), "line 2: not UTF-8 JSON"),
+        (b"[1]", "line 2: expected a JSON object, got [1]"),
+        (b"{}", "line 2: title must be a string, got None"),
+        (b'{"title": "A", "summary": 5}', "line 2: summary must be a string, got 5"),
+        (b'{"title": "A", "published_at": "May"}', "line 2: published_at must be an ISO 8601 time"),
+    ],
+)
+def test_invalid_line_fails_with_its_number_and_no_output(line, expected):
+    result = run_classify(VALID_LINE + line)
+    assert (result.exit_code, result.stdout) == (1, "")
+    assert expected in result.stderr
+
+
+def test_command_does_not_import_the_server_stack():
+    script = (
+        "import sys, watchfloor.cli, watchfloor.classification.json_lines;"
+        "print(sorted({'celery', 'fastapi', 'sqlalchemy'} & sys.modules.keys()))"
+    )
+    assert subprocess.check_output([sys.executable, "-c", script], text=True) == "[]\n"
