@@ -1,17 +1,14 @@
-"""The watchfloor command."""
+"""The watchfloor command.
 
+Each command imports its own modules, because importing FastAPI, SQLAlchemy and Celery would
+dominate the run time of the commands that need none of them.
+"""
+
+import sys
 from typing import Annotated
 
 import orjson
 import typer
-
-from watchfloor.broker import prepare_broker
-from watchfloor.dependencies import create_dependencies
-from watchfloor.logs import configure_logging
-from watchfloor.main import create_production_app, run_server
-from watchfloor.migrations.runner import upgrade_database
-from watchfloor.settings import Settings
-from watchfloor.worker import DEFAULT_THREAD_COUNT, create_celery_app, run_scheduler, run_worker
 
 app = typer.Typer(
     help="The Watchfloor server.",
@@ -24,22 +21,35 @@ app = typer.Typer(
 @app.command("serve")
 def serve_api(host: str = "127.0.0.1", port: int = 8000) -> None:
     """Run the HTTP API and the /live WebSocket."""
+    from watchfloor.logs import configure_logging
+    from watchfloor.main import create_production_app, run_server
+
     configure_logging()
     run_server(create_production_app(), host=host, port=port)
 
 
 @app.command("worker")
-def start_worker(thread_count: Annotated[int, typer.Option(min=1)] = DEFAULT_THREAD_COUNT) -> None:
+def start_worker(thread_count: Annotated[int | None, typer.Option(min=1)] = None) -> None:
     """Run background tasks. Several workers may run at once."""
+    from watchfloor.dependencies import create_dependencies
+    from watchfloor.logs import configure_logging
+    from watchfloor.settings import Settings
+    from watchfloor.worker import DEFAULT_THREAD_COUNT, create_celery_app, run_worker
+
     configure_logging()
     settings = Settings()
     celery = create_celery_app(settings, create_dependencies(settings))
-    run_worker(celery, thread_count=thread_count)
+    run_worker(celery, thread_count=thread_count or DEFAULT_THREAD_COUNT)
 
 
 @app.command("scheduler")
 def start_scheduler() -> None:
     """Send the periodic tasks to the workers. Run one scheduler."""
+    from watchfloor.dependencies import create_dependencies
+    from watchfloor.logs import configure_logging
+    from watchfloor.settings import Settings
+    from watchfloor.worker import create_celery_app, run_scheduler
+
     configure_logging()
     settings = Settings()
     run_scheduler(create_celery_app(settings, create_dependencies(settings)))
@@ -48,6 +58,10 @@ def start_scheduler() -> None:
 @app.command("migrate")
 def migrate_storage() -> None:
     """Create or upgrade the database and the broker. Run it before the other processes."""
+    from watchfloor.broker import prepare_broker
+    from watchfloor.migrations.runner import upgrade_database
+    from watchfloor.settings import Settings
+
     settings = Settings()
     upgrade_database(settings.database_url)
     prepare_broker(settings.broker_url)
@@ -56,4 +70,24 @@ def migrate_storage() -> None:
 @app.command("export-openapi")
 def export_openapi() -> None:
     """Print the OpenAPI document."""
+    from watchfloor.main import create_production_app
+
     typer.echo(orjson.dumps(create_production_app().openapi(), option=orjson.OPT_INDENT_2))
+
+
+@app.command("classify")
+def classify_input(
+    stories: Annotated[bool, typer.Option("--stories", help="Also print story_id.")] = False,
+) -> None:
+    """Print the threat, keywords, region and countries of each JSON line on standard input.
+
+    A line has a title, and optionally a summary and an ISO 8601 published_at.
+    """
+    from watchfloor.classification.json_lines import InvalidLineError, classify_items, parse_items
+
+    try:
+        items = parse_items(sys.stdin.buffer.read())
+    except InvalidLineError as error:
+        typer.echo(f"Error: {error}", err=True)
+        raise typer.Exit(code=1) from error
+    sys.stdout.buffer.writelines(classify_items(items, include_stories=stories))
