@@ -15,7 +15,7 @@ from watchfloor.context import Context
 from watchfloor.dependencies import create_dependencies
 from watchfloor.settings import Settings
 
-pytest_plugins = ["tests.support.databases", "tests.support.factories"]
+pytest_plugins = ["tests.support.billing", "tests.support.databases", "tests.support.factories"]
 
 
 @pytest.fixture

@@ -3,7 +3,7 @@ import json
 import httpx
 import pytest
 
-from tests.fake_google_oauth import FakeGoogleOAuth, create_service_account
+from tests.support.google_oauth import FakeGoogleOAuth, create_service_account
 from watchfloor.google_oauth import AccessTokenProvider, GoogleOAuthError, load_service_account
 
 

@@ -12,6 +12,7 @@ from watchfloor.api.body_limit import BodyLimitMiddleware
 from watchfloor.api.errors import ErrorResponse, register_error_handlers
 from watchfloor.api.rate_limit import RateLimitMiddleware
 from watchfloor.api.response_cache import ResponseCache
+from watchfloor.billing.router import router as billing_router
 from watchfloor.context import Context
 from watchfloor.dependencies import Dependencies
 from watchfloor.health.router import router as health_router
@@ -28,6 +29,7 @@ ROUTERS = [
     news_router,
     quakes_router,
     sources_router,
+    billing_router,
     live_router,
     health_router,
 ]

@@ -4,6 +4,8 @@ from collections.abc import Callable
 from dataclasses import dataclass
 from datetime import UTC, datetime
 
+from watchfloor.billing.app_store import AppStoreVerifier
+from watchfloor.billing.google_play import GooglePlayClient, create_google_play_client
 from watchfloor.broker import CeleryTaskQueue, TaskQueue
 from watchfloor.fetching.addresses import is_public_address
 from watchfloor.fetching.fetcher import Fetcher
@@ -15,6 +17,8 @@ class Dependencies:
     clock: Callable[[], datetime]
     fetcher: Fetcher
     task_queue: TaskQueue
+    app_store: AppStoreVerifier
+    google_play: GooglePlayClient | None
 
 
 def create_dependencies(settings: Settings) -> Dependencies:
@@ -23,4 +27,6 @@ def create_dependencies(settings: Settings) -> Dependencies:
         clock=lambda: datetime.now(UTC),
         fetcher=Fetcher(address_policy=is_public_address),
         task_queue=CeleryTaskQueue(settings.broker_url),
+        app_store=AppStoreVerifier(app_apple_id=settings.app_store_app_id),
+        google_play=create_google_play_client(settings.google_play_key_path),
     )

@@ -1,6 +1,6 @@
 """Operator configuration. Each field is read from the environment variable of the same name."""
 
-from pydantic import PositiveInt
+from pydantic import FilePath, PositiveInt
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 
@@ -14,3 +14,7 @@ class Settings(BaseSettings):
     quake_feed_url: str = (
         "https://earthquake.usgs.gov/earthquakes/feed/v1.0/summary/2.5_week.geojson"
     )
+    # The app's numeric Apple ID. Without it, only Sandbox purchases can be verified.
+    app_store_app_id: PositiveInt | None = None
+    # The JSON key of a service account that has access to the app in the Play Console.
+    google_play_key_path: FilePath | None = None

@@ -5,6 +5,7 @@ from datetime import timedelta
 
 from celery import Celery
 
+from watchfloor.billing.tasks import recheck_play_subscriptions
 from watchfloor.broker import create_celery_client, delete_consumed_messages, get_task_name
 from watchfloor.context import Context
 from watchfloor.dependencies import Dependencies
@@ -21,6 +22,7 @@ def prune_broker(context: Context) -> None:
 # if only Context.enqueue_task starts it. Runs can overlap and repeat, so a task is idempotent.
 TASK_INTERVALS: dict[Callable[..., None], timedelta | None] = {
     prune_broker: timedelta(minutes=10),
+    recheck_play_subscriptions: timedelta(minutes=1),
 }
 
 

@@ -1,7 +1,7 @@
 """Signs transactions and notifications with a generated chain that is shaped like Apple's."""
 
 import base64
-from datetime import UTC, datetime, timedelta
+from datetime import timedelta
 
 import jwt
 from cryptography import x509
@@ -9,13 +9,13 @@ from cryptography.hazmat.primitives import hashes
 from cryptography.hazmat.primitives.asymmetric import ec
 from cryptography.hazmat.primitives.serialization import Encoding
 
+from tests.support.fakes import NOW
 from watchfloor.billing.app_store import AppStoreVerifier
 
 APP_APPLE_ID = 1234567890
 LEAF_OID = "1.2.840.113635.100.6.11.1"
 INTERMEDIATE_OID = "1.2.840.113635.100.6.2.1"
 DER_NULL = b"\x05\x00"
-NOW = datetime.now(UTC).replace(microsecond=0)
 
 
 def get_timestamp(**offset):

@@ -1,11 +1,12 @@
 """The subscription endpoints of the Google Play Developer API, as an httpx transport."""
 
 import re
-from datetime import UTC, datetime, timedelta
+from datetime import timedelta
 
 import httpx
 
-from tests.fake_google_oauth import TOKEN_URL, FakeGoogleOAuth, create_service_account
+from tests.support.fakes import NOW
+from tests.support.google_oauth import TOKEN_URL, FakeGoogleOAuth, create_service_account
 from watchfloor.billing.google_play import GooglePlayClient
 
 PURCHASES_PATH = "/androidpublisher/v3/applications/app.watchfloor/purchases"
@@ -32,7 +33,7 @@ class FakeGooglePlay:
     ):
         line_item = {
             "productId": "app.watchfloor.pro.yearly",
-            "expiryTime": (datetime.now(UTC) + expires_in).strftime("%Y-%m-%dT%H:%M:%S.%f123Z"),
+            "expiryTime": (NOW + expires_in).strftime("%Y-%m-%dT%H:%M:%S.%f123Z"),
             "autoRenewingPlan": {} if state == "CANCELED" else {"autoRenewEnabled": True},
         }
         self.subscriptions[token] = {

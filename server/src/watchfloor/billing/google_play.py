@@ -1,7 +1,9 @@
 """A client for the subscription endpoints of the Google Play Developer API."""
 
 import re
+from dataclasses import replace
 from datetime import datetime
+from pathlib import Path
 
 import httpx
 from pydantic import ValidationError
@@ -14,7 +16,12 @@ from watchfloor.billing.purchases import (
     StoreUnavailableError,
     VerifiedPurchase,
 )
-from watchfloor.google_oauth import AccessTokenProvider, GoogleOAuthError, ServiceAccount
+from watchfloor.google_oauth import (
+    AccessTokenProvider,
+    GoogleOAuthError,
+    ServiceAccount,
+    load_service_account,
+)
 
 PURCHASES_URL = (
     "https://androidpublisher.googleapis.com"
@@ -43,10 +50,11 @@ class GooglePlayClient:
             raise StoreUnavailableError("Google Play returned a malformed subscription") from None
         return convert_play_subscription(subscription, purchase_token=purchase_token, now=now)
 
-    def acknowledge_purchase(self, purchase: VerifiedPurchase) -> None:
+    def acknowledge_purchase(self, purchase: VerifiedPurchase) -> VerifiedPurchase:
         """Google refunds a purchase that is not acknowledged within three days."""
         path = f"subscriptions/{PRODUCT_IDS[purchase.plan]}/tokens/{purchase.store_id}:acknowledge"
         self._send_request("POST", path, body={})
+        return replace(purchase, needs_acknowledgement=False)
 
     def _send_request(self, method: str, path: str, *, body: object = None) -> httpx.Response:
         # The URL contains the purchase token, so no error below quotes it or chains one that may.
@@ -71,3 +79,9 @@ class GooglePlayClient:
         if response.status_code == httpx.codes.UNAUTHORIZED:
             self._token_provider.invalidate_access_token()
         raise StoreUnavailableError(message)
+
+
+def create_google_play_client(key_path: Path | None) -> GooglePlayClient | None:
+    if key_path is None:
+        return None
+    return GooglePlayClient(account=load_service_account(key_path), http_client=httpx.Client())

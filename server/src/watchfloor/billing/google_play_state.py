@@ -11,6 +11,7 @@ from watchfloor.billing.purchases import Renewal, Store, VerifiedPurchase, get_p
 PAID_STATES = {"ACTIVE", "IN_GRACE_PERIOD", "CANCELED"}
 TERMINAL_STATES = {"EXPIRED", "PENDING_PURCHASE_CANCELED"}
 RECHECK_INTERVAL = timedelta(hours=6)
+MIN_RECHECK_INTERVAL = timedelta(minutes=2)
 # Covers the time between expiryTime and the re-check that reads the renewal.
 RENEWAL_MARGIN = timedelta(minutes=10)
 EPOCH = datetime.fromtimestamp(0, UTC)
@@ -71,5 +72,5 @@ def _compute_next_check(*, state: str, expires_at: datetime, now: datetime) -> d
     if state in TERMINAL_STATES:
         return None
     if state in PAID_STATES and now < expires_at + RENEWAL_MARGIN:
-        return min(now + RECHECK_INTERVAL, expires_at)
+        return now + min(RECHECK_INTERVAL, max(MIN_RECHECK_INTERVAL, expires_at - now))
     return now + RECHECK_INTERVAL
