@@ -14,6 +14,7 @@ from watchfloor.api.rate_limit import RateLimitMiddleware
 from watchfloor.api.response_cache import ResponseCache
 from watchfloor.billing.router import router as billing_router
 from watchfloor.context import Context
+from watchfloor.credits.router import router as credits_router
 from watchfloor.dependencies import Dependencies
 from watchfloor.health.router import router as health_router
 from watchfloor.live.broadcaster import Broadcaster
@@ -29,6 +30,7 @@ ROUTERS = [
     news_router,
     quakes_router,
     sources_router,
+    credits_router,
     billing_router,
     live_router,
     health_router,

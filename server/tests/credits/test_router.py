@@ -1,0 +1,6 @@
+def test_credits_carry_the_licence_and_address(client):
+    assert {
+        "name": "Uppsala Conflict Data Program",
+        "licence": "CC BY 4.0",
+        "url": "https://ucdp.uu.se/",
+    } in client.get("/credits").json()["items"]
