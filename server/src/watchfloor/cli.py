@@ -58,13 +58,13 @@ def start_scheduler() -> None:
 @app.command("migrate")
 def migrate_storage() -> None:
     """Create or upgrade the database and the broker. Run it before the other processes."""
-    from watchfloor.broker import prepare_broker
-    from watchfloor.migrations.runner import upgrade_database
+    from watchfloor.context import Context
+    from watchfloor.dependencies import create_dependencies
+    from watchfloor.migrations.runner import prepare_storage
     from watchfloor.settings import Settings
 
     settings = Settings()
-    upgrade_database(settings.database_url)
-    prepare_broker(settings.broker_url)
+    prepare_storage(Context(settings, create_dependencies(settings)))
 
 
 @app.command("export-openapi")
@@ -91,3 +91,24 @@ def classify_input(
         typer.echo(f"Error: {error}", err=True)
         raise typer.Exit(code=1) from error
     sys.stdout.buffer.writelines(classify_items(items, include_stories=stories))
+
+
+@app.command("parse-feed")
+def print_feed_entries(
+    file: Annotated[typer.FileBinaryRead, typer.Argument(help="An RSS or Atom file; - for stdin.")],
+) -> None:
+    """Print a feed's items as ingestion would store them, as JSON Lines."""
+    from datetime import UTC, datetime
+
+    from watchfloor.fetching.fetcher import MAX_DOCUMENT_BYTES
+    from watchfloor.ingestion.parser import FeedError, parse_feed
+
+    body = file.read(MAX_DOCUMENT_BYTES + 1)
+    if len(body) > MAX_DOCUMENT_BYTES:
+        sys.exit(f"{file.name}: document exceeds {MAX_DOCUMENT_BYTES} bytes")
+    try:
+        entries = parse_feed(body, now=datetime.now(UTC))
+    except FeedError as error:
+        sys.exit(f"{file.name}: {error}")
+    for entry in entries:
+        typer.echo(orjson.dumps(entry, option=orjson.OPT_UTC_Z))

@@ -9,6 +9,9 @@ from watchfloor.billing.tasks import recheck_play_subscriptions
 from watchfloor.broker import create_celery_client, delete_consumed_messages, get_task_name
 from watchfloor.context import Context
 from watchfloor.dependencies import Dependencies
+from watchfloor.ingestion.tasks import poll_sources
+from watchfloor.news.tasks import prune_news
+from watchfloor.quakes.tasks import refresh_quakes
 from watchfloor.settings import Settings
 
 DEFAULT_THREAD_COUNT = 16
@@ -21,6 +24,9 @@ def prune_broker(context: Context) -> None:
 # A task is a function whose first parameter is the Context. It maps to its interval, or to None
 # if only Context.enqueue_task starts it. Runs can overlap and repeat, so a task is idempotent.
 TASK_INTERVALS: dict[Callable[..., None], timedelta | None] = {
+    poll_sources: timedelta(seconds=5),
+    refresh_quakes: timedelta(minutes=2),
+    prune_news: timedelta(hours=1),
     prune_broker: timedelta(minutes=10),
     recheck_play_subscriptions: timedelta(minutes=1),
 }

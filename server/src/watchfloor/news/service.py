@@ -7,6 +7,7 @@ from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
 from watchfloor.enums import Threat
+from watchfloor.news.filters import find_sort_keys
 from watchfloor.news.models import NewsItemRecord
 from watchfloor.news.schemas import (
     BreakingStories,
@@ -24,14 +25,7 @@ MAX_BREAKING_STORIES = 50
 
 
 def list_news(session: Session, query: NewsQuery) -> NewsPage:
-    statement = select(NewsItemRecord.sort_key).order_by(NewsItemRecord.sort_key.desc())
-    if query.region:
-        statement = statement.where(NewsItemRecord.region == query.region)
-    if query.threat:
-        statement = statement.where(NewsItemRecord.threat.in_(query.threat))
-    if query.cursor:
-        statement = statement.where(NewsItemRecord.sort_key < int(query.cursor))
-    sort_keys = session.scalars(statement.limit(query.limit + 1)).all()
+    sort_keys = find_sort_keys(session, query, limit=query.limit + 1)
     page_keys = sort_keys[: query.limit]
     next_cursor = str(page_keys[-1]) if len(sort_keys) > query.limit else None
     return NewsPage(items=load_items(session, page_keys), next_cursor=next_cursor)

@@ -22,6 +22,8 @@ class SourceRecord(Base):
     host: Mapped[str]
     # A source that leaves the catalog is disabled, because its items still refer to it.
     is_enabled: Mapped[bool] = mapped_column(default=True)
+    # True if the source belongs to a list that replaced the built-in catalog.
+    is_custom: Mapped[bool] = mapped_column(default=False)
 
     # The target of a permanent redirect from url.
     redirect_url: Mapped[str | None]

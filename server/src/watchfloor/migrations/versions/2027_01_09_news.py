@@ -37,6 +37,7 @@ def upgrade() -> None:
         sa.Column("url", sa.String(), nullable=False),
         sa.Column("host", sa.String(), nullable=False),
         sa.Column("is_enabled", sa.Boolean(), nullable=False),
+        sa.Column("is_custom", sa.Boolean(), nullable=False),
         sa.Column("redirect_url", sa.String(), nullable=True),
         sa.Column("etag", sa.String(), nullable=True),
         sa.Column("last_modified", sa.String(), nullable=True),
@@ -121,7 +122,7 @@ def create_search_index() -> None:
     # search_text is already normalised, so the tokenizer only has to split on spaces.
     op.execute(
         "CREATE VIRTUAL TABLE news_search USING fts5(search_text, content='news_items', "
-        "content_rowid='sort_key', tokenize='ascii', prefix='2 3 4')"
+        "content_rowid='sort_key', tokenize='ascii', prefix='1 2 3 4')"
     )
     # A batch operation that recreates news_items drops these triggers and must create them again.
     insert_row = (

@@ -1,0 +1,67 @@
+"""The options of one development run, and the settings and dependencies that follow from them."""
+
+import socket
+from dataclasses import dataclass, replace
+from datetime import datetime
+from ipaddress import ip_address
+from pathlib import Path
+
+from dev.purchase_verifier import DevPurchaseVerifier
+from watchfloor.context import Context
+from watchfloor.dependencies import Dependencies, create_dependencies
+from watchfloor.fetching.fetcher import Fetcher
+from watchfloor.settings import Settings
+
+
+@dataclass(frozen=True, kw_only=True)
+class DevConfig:
+    host: str
+    port: int
+    data_directory: Path
+    is_live: bool
+    has_ticker: bool
+    # Every process dates the sample data from this instant, so that they build the same items.
+    started_at: datetime
+
+    @property
+    def reachable_host(self) -> str:
+        return "127.0.0.1" if self.host == "0.0.0.0" else self.host
+
+    @property
+    def upstream_port(self) -> int:
+        return self.port + 1
+
+    @property
+    def upstream_url(self) -> str:
+        return f"http://{self.reachable_host}:{self.upstream_port}"
+
+
+def create_dev_context(config: DevConfig) -> Context:
+    settings = build_settings(config)
+    return Context(settings, build_dependencies(config, settings))
+
+
+def build_settings(config: DevConfig) -> Settings:
+    file_stem = config.data_directory / ("live" if config.is_live else "sample")
+    settings = Settings(
+        database_url=f"sqlite:///{file_stem}.db",
+        broker_url=f"sqla+sqlite:///{file_stem}-broker.db",
+    )
+    if config.is_live:
+        return settings
+    return settings.model_copy(update={"quake_feed_url": f"{config.upstream_url}/quakes.geojson"})
+
+
+def build_dependencies(config: DevConfig, settings: Settings) -> Dependencies:
+    dependencies = create_dependencies(settings)
+    return replace(
+        dependencies,
+        fetcher=dependencies.fetcher if config.is_live else _create_upstream_fetcher(config),
+        app_store=DevPurchaseVerifier(),
+    )
+
+
+def _create_upstream_fetcher(config: DevConfig) -> Fetcher:
+    """Return a Fetcher that can contact only the local upstream server."""
+    endpoint = (ip_address(socket.gethostbyname(config.reachable_host)), config.upstream_port)
+    return Fetcher(address_policy=lambda address, port: (address, port) == endpoint)

@@ -1,0 +1,69 @@
+"""Prepares the database of a development run."""
+
+from contextlib import closing
+from dataclasses import asdict
+
+import orjson
+from sqlalchemy import delete, update
+
+from dev.config import DevConfig, create_dev_context
+from dev.sample_data.items import build_sample_items
+from dev.sample_data.quakes import build_sample_quakes
+from dev.sample_data.sources import SAMPLE_SOURCES
+from dev.upstream.rss import render_feed
+from watchfloor.context import Context
+from watchfloor.ingestion.parser import parse_feed
+from watchfloor.ingestion.store import begin_ingestion
+from watchfloor.migrations.runner import prepare_storage
+from watchfloor.news.models import NewsItemRecord
+from watchfloor.quakes.parser import parse_quakes
+from watchfloor.quakes.service import replace_quakes
+from watchfloor.sources.catalog import SourceDefinition, replace_sources
+from watchfloor.sources.models import SourceRecord
+
+
+def prepare_database(config: DevConfig) -> None:
+    """Migrate, then replace the sample data. Installs and purchases stay."""
+    context = create_dev_context(config)
+    with closing(context.database):
+        prepare_storage(context)
+        if not config.is_live:
+            seed_sources(context, config)
+            seed_news(context, config)
+            seed_quakes(context, config)
+
+
+def seed_sources(context: Context, config: DevConfig) -> None:
+    now = config.started_at
+    definitions = [
+        SourceDefinition(**asdict(source), url=f"{config.upstream_url}/feeds/{source.id}.xml")
+        for source in SAMPLE_SOURCES
+    ]
+    with context.database.begin_write() as session:
+        session.execute(delete(NewsItemRecord))
+        session.execute(delete(SourceRecord))
+        replace_sources(session, definitions, is_custom=True, now=now)
+        # The seed counts as each source's first fetch, so later items can raise alerts.
+        session.execute(update(SourceRecord).values(last_success_at=now))
+
+
+def seed_news(context: Context, config: DevConfig) -> None:
+    """Store all feeds in one batch, so that stories form in publication order across sources."""
+    now = config.started_at
+    items = build_sample_items(now)
+    entries_by_source_id = {
+        source.id: parse_feed(render_feed(source, items, base_url=config.upstream_url), now=now)
+        for source in SAMPLE_SOURCES
+    }
+    with begin_ingestion(context.database, now=now) as transaction:
+        transaction.store_entries(entries_by_source_id)
+        # The sample history stands for a server that has been running all that time.
+        transaction.session.execute(
+            update(NewsItemRecord).values(first_seen_at=NewsItemRecord.published_at)
+        )
+
+
+def seed_quakes(context: Context, config: DevConfig) -> None:
+    quakes = parse_quakes(orjson.dumps(build_sample_quakes(config.started_at)))
+    with context.database.begin_write() as session:
+        replace_quakes(session, quakes)

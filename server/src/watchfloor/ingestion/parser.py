@@ -1,0 +1,95 @@
+"""Parses RSS, RDF and Atom into sanitised entries."""
+
+import io
+import re
+from dataclasses import dataclass
+from datetime import datetime
+
+import feedparser
+from feedparser.encodings import convert_to_utf8
+
+from watchfloor.ingestion.dates import parse_date
+from watchfloor.ingestion.sanitizer import sanitize_summary, sanitize_title
+from watchfloor.ingestion.urls import compute_item_id, is_http_url
+
+MAX_ENTRY_COUNT = 2000
+ENTRY_START_TAG = re.compile(rb"<(?:\w+:)?(?:item|entry)[\s/>]", re.IGNORECASE)
+# Any declaration but one character reference or a short literal can multiply the document's size.
+EXPANDING_ENTITY = re.compile(rb'<!ENTITY(?!\s+\w+\s+"(?:&#\w+;|[^"&<]{0,16})"\s*>)')
+
+
+class FeedError(Exception):
+    """The document is not a usable feed."""
+
+
+@dataclass(frozen=True, kw_only=True)
+class FeedEntry:
+    id: str
+    title: str
+    summary: str
+    url: str
+    published_at: datetime
+
+
+def parse_feed(
+    body: bytes, *, now: datetime, base_url: str = "", content_type: str = ""
+) -> list[FeedEntry]:
+    """Return the entries that have a title and an http(s) link, one for each id, in feed order.
+
+    A missing, unreadable or future date becomes now.
+    """
+    entries_by_id: dict[str, FeedEntry] = {}
+    for raw_entry in _parse_document(body, base_url, content_type):
+        if entry := _build_entry(raw_entry, now):
+            entries_by_id.setdefault(entry.id, entry)
+    return list(entries_by_id.values())
+
+
+def _parse_document(
+    body: bytes, base_url: str, content_type: str
+) -> list[feedparser.FeedParserDict]:
+    # The limits are checked on decoded text, so that no encoding can hide a match.
+    body = convert_to_utf8({"content-type": content_type} if content_type else {}, body, {})
+    if EXPANDING_ENTITY.search(body):
+        raise FeedError("document declares an XML entity that is nested, external or too long")
+    if len(ENTRY_START_TAG.findall(body)) > MAX_ENTRY_COUNT:
+        raise FeedError(f"document has more than {MAX_ENTRY_COUNT} entries")
+    try:
+        # Given bytes that spell a path or a URL, feedparser would open it.
+        document = feedparser.parse(
+            io.BytesIO(body),
+            response_headers={"content-type": "application/xml", "content-location": base_url},
+            resolve_relative_uris=False,
+            sanitize_html=False,
+        )
+    except (ValueError, OverflowError) as error:
+        raise FeedError(f"document is malformed: {error}") from error
+    if not document.get("version") and not document.entries:
+        raise FeedError("document is not an RSS or Atom feed")
+    if document.bozo and not document.entries:
+        raise FeedError(f"document is malformed: {document.bozo_exception}")
+    return list(document.entries)
+
+
+def _build_entry(raw_entry: feedparser.FeedParserDict, now: datetime) -> FeedEntry | None:
+    url = raw_entry.get("link", "").strip()
+    body = raw_entry.get("summary_detail") or {}
+    if not body.get("value") and raw_entry.get("content"):
+        body = raw_entry["content"][0]
+    # RSS allows an item with a description and no title.
+    heading = raw_entry.get("title_detail", {}) if raw_entry.get("title") else body
+    title = sanitize_title(heading.get("value", ""), is_html=_is_html(heading))
+    if not title or not is_http_url(url):
+        return None
+    published_at = parse_date(raw_entry.get("published") or raw_entry.get("updated", ""))
+    return FeedEntry(
+        id=compute_item_id(url),
+        title=title,
+        summary=sanitize_summary(body.get("value", ""), is_html=_is_html(body)),
+        url=url,
+        published_at=min(published_at or now, now).replace(microsecond=0),
+    )
+
+
+def _is_html(text_detail: feedparser.FeedParserDict) -> bool:
+    return "html" in text_detail.get("type", "")

@@ -1,0 +1,47 @@
+"""Article URLs and the item identifiers derived from them."""
+
+import hashlib
+import re
+from urllib.parse import parse_qsl, quote, unquote, urlencode, urlsplit
+
+MAX_URL_LENGTH = 2048
+ITEM_ID_LENGTH = 20
+
+# Each alternative matches the start of "name=value". A generic name such as "source" can select
+# content, so it counts as tracking only when its value names a feed.
+TRACKING_PARAMETER = re.compile(
+    r"(?:utm|at|ns|mc|pk|mtm)_|syn-"
+    r"|(?:cmp|cmpid|dclid|emc|fbclid|gclid|igshid|ito|maca|msclkid|ncid|ocid|smid|smtyp"
+    r"|traffic_source|xtor|yclid)="
+    r"|(?:from|mod|partner|ref|source|src)=(?:rss|feed)",
+    re.IGNORECASE,
+)
+
+
+def is_http_url(url: str) -> bool:
+    if len(url) > MAX_URL_LENGTH or not url.isprintable():
+        return False
+    try:
+        parts = urlsplit(url)
+    except ValueError:
+        return False
+    return parts.scheme in {"http", "https"} and bool(parts.hostname)
+
+
+def canonicalize_url(url: str) -> str:
+    """Drop the scheme, default port, fragment and tracking parameters; normalise the rest."""
+    parts = urlsplit(url)
+    host = re.sub(r":(?:80|443)$", "", parts.netloc.lower())
+    # surrogateescape keeps percent-encoded bytes that are not UTF-8 distinct.
+    path = quote(unquote(parts.path or "/", errors="surrogateescape"), errors="surrogateescape")
+    parameters = sorted(
+        (name, value)
+        for name, value in parse_qsl(parts.query, keep_blank_values=True, errors="surrogateescape")
+        if not TRACKING_PARAMETER.match(f"{name}={value}")
+    )
+    query = urlencode(parameters, errors="surrogateescape")
+    return f"//{host}{path}?{query}".removesuffix("?")
+
+
+def compute_item_id(url: str) -> str:
+    return hashlib.sha256(canonicalize_url(url).encode()).hexdigest()[:ITEM_ID_LENGTH]

@@ -1,0 +1,64 @@
+"""The list of polled sources: the built-in catalog, or a custom list that replaces it."""
+
+import csv
+from collections.abc import Sequence
+from datetime import datetime
+from importlib.resources import files
+from typing import Annotated
+
+from pydantic import BaseModel, BeforeValidator, Field, HttpUrl
+from sqlalchemy import select
+from sqlalchemy.orm import Session
+
+from watchfloor.enums import Ownership, Region
+from watchfloor.sources.models import SourceRecord
+from watchfloor.sources.service import list_enabled_sources
+
+
+class SourceDefinition(BaseModel):
+    id: str = Field(min_length=1)
+    name: str = Field(min_length=1)
+    publisher: str = Field(min_length=1)
+    ownership: Ownership
+    region: Annotated[Region | None, BeforeValidator(lambda value: value or None)]
+    url: HttpUrl
+
+
+def load_catalog() -> list[SourceDefinition]:
+    text = (files("watchfloor.sources") / "data" / "sources.csv").read_text(encoding="utf-8")
+    return [SourceDefinition.model_validate(row) for row in csv.DictReader(text.splitlines())]
+
+
+def install_catalog(session: Session, *, now: datetime) -> None:
+    """Bring the sources up to date with the built-in catalog, unless a custom list is in use."""
+    if not any(source.is_custom for source in list_enabled_sources(session)):
+        replace_sources(session, load_catalog(), is_custom=False, now=now)
+
+
+def replace_sources(
+    session: Session, definitions: Sequence[SourceDefinition], *, is_custom: bool, now: datetime
+) -> None:
+    """Enable exactly the given sources. One whose url is unchanged keeps its polling state."""
+    sources_by_id = {source.id: source for source in session.scalars(select(SourceRecord))}
+    for source in sources_by_id.values():
+        source.is_enabled = False
+    for definition in definitions:
+        source = sources_by_id.get(definition.id) or SourceRecord(id=definition.id)
+        source.name = definition.name
+        source.publisher = definition.publisher
+        source.ownership = definition.ownership
+        source.region = definition.region
+        source.is_custom = is_custom
+        source.is_enabled = True
+        if source.url != str(definition.url):
+            _reset_polling(source, definition.url, now)
+        session.add(source)
+
+
+def _reset_polling(source: SourceRecord, url: HttpUrl, now: datetime) -> None:
+    source.url = str(url)
+    source.host = url.host or ""
+    source.redirect_url = source.etag = source.last_modified = source.last_error = None
+    source.lease_expires_at = source.last_success_at = None
+    source.failure_count = 0
+    source.next_poll_at = now
