@@ -23,6 +23,8 @@ MIN_SOURCE_POPULATION = 5000
 MIN_TOWN_POPULATION = 100_000
 MIN_CITY_POPULATION = 500_000
 REGION_POINT_SPACING_KM = 400
+# The seismically active Aleutians have no city, so their nearest neighbour would be in Kamchatka.
+ALEUTIAN_POINTS = [(52.9, 172.9), (51.88, -176.66), (53.87, -166.54)]
 
 REGIONS_BY_CONTINENT = {
     "AF": Region.AFRICA,
@@ -84,6 +86,7 @@ def build_region_point_rows(cities: list[City], regions: dict[str, Region]) -> I
         if nearest_region != region:
             regions_by_vector[vector] = region
             yield (region, latitude, longitude)
+    yield from ((Region.AMERICAS, *point) for point in ALEUTIAN_POINTS)
 
 
 def write_rows(filename: str, header: Row, rows: Iterable[Row]) -> None:

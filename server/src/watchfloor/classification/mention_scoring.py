@@ -19,7 +19,8 @@ NON_PLACE_WEIGHTS = {
 }
 TITLE_FACTOR = 2.0
 LOCATIVE_FACTOR = 2.2
-# The United States is a party to events in every region, so its name alone is weak evidence.
+# The United States is a party to events in every region, so its name alone is weak evidence
+# and sets no location.
 UNITED_STATES_FACTOR = 0.1
 
 
@@ -49,6 +50,7 @@ def score_mention(name: str, role: Role, is_in_title: bool) -> Mention:
         weight *= LOCATIVE_FACTOR
     elif entry.country == "US" and not is_subnational:
         weight *= UNITED_STATES_FACTOR
+        location = None
 
     specificity = (
         is_subnational,

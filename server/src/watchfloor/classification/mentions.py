@@ -94,18 +94,26 @@ def _is_title_case(spellings: tuple[str, ...]) -> bool:
 
 
 def _find_role(words: tuple[str, ...], start: int, end: int, kind: EntryKind) -> Role:
-    next_word = _get_word(words, end)
     if kind is EntryKind.DEMONYM:
-        return "locative" if next_word in _WORDS["territory_nouns"] else "unmarked"
+        return "locative" if _denotes_territory(words, start, end) else "unmarked"
+    next_word = _get_word(words, end)
     if next_word in _WORDS["agent_nouns"] and kind is EntryKind.COUNTRY:
         return "agent"
-    if next_word in _WORDS["local_nouns"] and kind is not EntryKind.COUNTRY:
+    if next_word in _WORDS["attack_nouns"] and kind is not EntryKind.COUNTRY:
         return "locative"
-    if _follows_locative_marker(words, start):
+    if next_word in _WORDS["local_nouns"] or _follows_locative_marker(words, start):
         return "locative"
     if next_word in _WORDS["agent_verbs"] and kind in (EntryKind.COUNTRY, EntryKind.CAPITAL):
         return "agent"
     return "unmarked"
+
+
+def _denotes_territory(words: tuple[str, ...], start: int, end: int) -> bool:
+    """Detect "Polish airspace" and "strike on a Ukrainian training camp"."""
+    nouns = _WORDS["territory_nouns"]
+    if nouns.isdisjoint(words[end : end + 2]):
+        return False
+    return words[end] in nouns or _follows_locative_marker(words, start)
 
 
 def _follows_locative_marker(words: tuple[str, ...], start: int) -> bool:
