@@ -17,8 +17,8 @@ NON_PLACE_WEIGHTS = {
     EntryKind.ACTOR: 0.7,
     EntryKind.HINT: 0.4,
 }
-TITLE_FACTOR = 2.0
-LOCATIVE_FACTOR = 2.2
+TITLE_FACTOR = 1.5
+LOCATIVE_FACTOR = 1.8
 # The United States is a party to events in every region, so its name alone is weak evidence
 # and sets no location.
 UNITED_STATES_FACTOR = 0.1
