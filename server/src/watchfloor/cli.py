@@ -90,7 +90,7 @@ def classify_input(
     except InvalidLineError as error:
         typer.echo(f"Error: {error}", err=True)
         raise typer.Exit(code=1) from error
-    sys.stdout.buffer.writelines(classify_items(items, include_stories=stories))
+    sys.stdout.buffer.write(classify_items(items, include_stories=stories))
 
 
 @app.command("parse-feed")

@@ -13,6 +13,8 @@ from watchfloor.classification.tokens import tokenize
         pytest.param("Gen. Ito in St. Petersburg", "gen ito in st petersburg", id="abbreviations"),
         pytest.param("1,200 flee 6.1 quake", "1200 flee 6.1 quake", id="numbers"),
         pytest.param("Live: talks end. Why?", "live . talks end . why .", id="sentences"),
+        pytest.param("Farmer, 45, killed", "farmer killed", id="age"),
+        pytest.param("“Air\u00adstrike”—report…", "airstrike report . . .", id="typography"),
         pytest.param("", "", id="empty"),
     ],
 )

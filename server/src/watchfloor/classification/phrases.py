@@ -16,41 +16,49 @@ class PhraseMatch(NamedTuple, Generic[Value]):
     value: Value
 
 
+class _Node(Generic[Value]):
+    __slots__ = ("children", "value")
+
+    def __init__(self) -> None:
+        self.children: dict[str, _Node[Value]] = {}
+        self.value: Value | None = None
+
+
 class PhraseIndex(Generic[Value]):
-    """Maps phrases to values. Of two phrases with equal tokens, the later entry wins."""
+    """A word trie from phrases to values. Of two phrases with equal tokens, the later one wins."""
 
     def __init__(self, entries: Iterable[tuple[str, Value]]) -> None:
-        self._values = {tokenize(phrase).words: value for phrase, value in entries}
-        lengths: dict[str, set[int]] = {}
-        for words in self._values:
-            lengths.setdefault(words[0], set()).add(len(words))
-        self._lengths_by_first_word = {
-            word: sorted(word_lengths, reverse=True) for word, word_lengths in lengths.items()
-        }
+        self._root = _Node[Value]()
+        for phrase, value in entries:
+            node = self._root
+            for word in tokenize(phrase).words:
+                if word not in node.children:
+                    node.children[word] = _Node()
+                node = node.children[word]
+            node.value = value
 
     def find_matches(self, words: tuple[str, ...]) -> list[PhraseMatch[Value]]:
         """Return non-overlapping matches from left to right, the longest at each index."""
         matches: list[PhraseMatch[Value]] = []
-        lengths = self._lengths_by_first_word
-        end = 0
-        for start in [index for index, word in enumerate(words) if word in lengths]:
-            if start < end:
-                continue
-            for length in lengths[words[start]]:
-                phrase = words[start : start + length]
-                if phrase in self._values:
-                    end = start + len(phrase)
-                    matches.append(PhraseMatch(start, end, self._values[phrase]))
-                    break
+        for match in self.find_overlapping_matches(words):
+            if not matches or match.start >= matches[-1].end:
+                matches.append(match)
+            elif match.start == matches[-1].start:
+                matches[-1] = match
         return matches
 
     def find_overlapping_matches(self, words: tuple[str, ...]) -> list[PhraseMatch[Value]]:
-        """Return every match from left to right, the longest first at each index."""
-        lengths = self._lengths_by_first_word
-        return [
-            PhraseMatch(start, start + length, self._values[phrase])
-            for start, word in enumerate(words)
-            if word in lengths
-            for length in lengths[word]
-            if (phrase := words[start : start + length]) in self._values and len(phrase) == length
-        ]
+        """Return every match, ordered by start and then by end."""
+        matches = []
+        first_words = self._root.children
+        for start, word in enumerate(words):
+            if word not in first_words:
+                continue
+            node: _Node[Value] | None = first_words[word]
+            end = start + 1
+            while node:
+                if node.value is not None:
+                    matches.append(PhraseMatch(start, end, node.value))
+                node = node.children.get(words[end]) if end < len(words) else None
+                end += 1
+        return matches

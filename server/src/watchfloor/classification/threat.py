@@ -1,10 +1,13 @@
 """Rates a news item's threat level with the keyword rules of threat_rules.toml."""
 
+from functools import lru_cache
+from itertools import product
+from operator import attrgetter
 from typing import NamedTuple
 
 from watchfloor.classification.death_toll import find_death_tolls
 from watchfloor.classification.phrases import PhraseMatch
-from watchfloor.classification.threat_rules import Condition, Scope, Term, load_rule_set
+from watchfloor.classification.threat_rules import Condition, Rule, Scope, Term, load_rule_set
 from watchfloor.classification.tokens import SENTENCE_BREAK, tokenize
 from watchfloor.enums import Threat
 
@@ -12,6 +15,13 @@ EXCEPTION_GROUP = "exception"
 BACKGROUND_CUE_GROUP = "background_cue"
 BACKGROUND_WORD_COUNT = 6
 CLAUSE_BREAKS = frozenset({SENTENCE_BREAK, "as", "but", "while"})
+# The scopes that contain a word, by (is_in_title, is_lead).
+SCOPES = {
+    (True, True): (Scope.TEXT, Scope.TITLE, Scope.TITLE_LEAD),
+    (True, False): (Scope.TEXT, Scope.TITLE),
+    (False, True): (Scope.TEXT, Scope.SUMMARY_LEAD),
+    (False, False): (Scope.TEXT,),
+}
 
 
 class ThreatRating(NamedTuple):
@@ -23,40 +33,21 @@ class ThreatRating(NamedTuple):
 
 def classify_threat(*, title: str, summary: str) -> ThreatRating:
     """Return the highest level of any matching rule, or Low if no rule matches."""
-    matches = _match_conditions(title, summary)
-    conditions = set(matches)
-    for rule in load_rule_set().rules:
-        if rule.required <= conditions and rule.excluded.isdisjoint(conditions):
-            return ThreatRating(
-                rule.threat, _list_keywords([matches[condition] for condition in rule.required])
-            )
+    title_words = tokenize(title).words
+    words = (*title_words, SENTENCE_BREAK, *tokenize(summary).words)
+    matches = _find_terms(words)
+    groups = frozenset[str]().union(*[match.value.groups for match in matches])
+    if candidate_rules := _select_candidate_rules(groups):
+        conditions = _match_conditions(matches, words, title_length=len(title_words))
+        for rule in candidate_rules:
+            if conditions.keys() >= rule.required and rule.excluded.isdisjoint(conditions):
+                keywords = _list_keywords([conditions[condition] for condition in rule.required])
+                return ThreatRating(rule.threat, keywords)
     return ThreatRating(Threat.LOW, [])
 
 
-def _match_conditions(title: str, summary: str) -> dict[Condition, PhraseMatch[Term]]:
-    """Map each condition that the item satisfies to its first match."""
-    title_words = tokenize(title).words
-    words = (*title_words, SENTENCE_BREAK, *tokenize(summary).words)
-    matches: dict[Condition, PhraseMatch[Term]] = {}
-    background = range(0)
-    for match in _find_terms(words):
-        is_in_title = match.start < len(title_words)
-        scopes = [Scope.TEXT, Scope.TITLE] if is_in_title else [Scope.TEXT]
-        if match.start not in background or CLAUSE_BREAKS & {
-            *words[background.start : match.start]
-        }:
-            scopes.append(Scope.TITLE_LEAD if is_in_title else Scope.SUMMARY_LEAD)
-        for group in match.value.groups:
-            if group == BACKGROUND_CUE_GROUP:
-                background = range(match.end, match.end + BACKGROUND_WORD_COUNT)
-                continue
-            for scope in scopes:
-                matches.setdefault((scope, group), match)
-    return matches
-
-
 def _find_terms(words: tuple[str, ...]) -> list[PhraseMatch[Term]]:
-    """Return phrase and death toll matches in text order, except those inside an exception."""
+    """Return the phrase and death toll matches that share no word with an exception."""
     rule_set = load_rule_set()
     matches = rule_set.terms.find_overlapping_matches(words)
     for start, end, toll in find_death_tolls(words):
@@ -67,9 +58,35 @@ def _find_terms(words: tuple[str, ...]) -> list[PhraseMatch[Term]]:
         matches = [
             match
             for match in matches
-            if match is exception or match.end <= exception.start or match.start >= exception.end
+            if EXCEPTION_GROUP in match.value.groups
+            or match.end <= exception.start
+            or match.start >= exception.end
         ]
-    return sorted(matches, key=lambda match: match.start)
+    return matches
+
+
+@lru_cache(maxsize=4096)
+def _select_candidate_rules(groups: frozenset[str]) -> list[Rule]:
+    """Return the rules whose required groups all occur, in any scope."""
+    return [rule for rule in load_rule_set().rules if rule.required_groups <= groups]
+
+
+def _match_conditions(
+    matches: list[PhraseMatch[Term]], words: tuple[str, ...], *, title_length: int
+) -> dict[Condition, PhraseMatch[Term]]:
+    """Map each condition that the item satisfies to its first match."""
+    conditions: dict[Condition, PhraseMatch[Term]] = {}
+    background = range(0)
+    for match in sorted(matches, key=attrgetter("start")):
+        start, end, term = match
+        is_lead = start not in background or not CLAUSE_BREAKS.isdisjoint(
+            words[background.start : start]
+        )
+        for condition in product(SCOPES[start < title_length, is_lead], term.groups):
+            conditions.setdefault(condition, match)
+        if BACKGROUND_CUE_GROUP in term.groups:
+            background = range(end, end + BACKGROUND_WORD_COUNT)
+    return conditions
 
 
 def _list_keywords(matches: list[PhraseMatch[Term]]) -> list[str]:

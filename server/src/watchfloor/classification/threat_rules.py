@@ -35,6 +35,7 @@ class Term(NamedTuple):
 class Rule:
     threat: Threat
     required: frozenset[Condition]
+    required_groups: frozenset[str]
     excluded: frozenset[Condition]
 
 
@@ -70,11 +71,13 @@ def _parse_rule(threat: Threat, table: dict[str, list[str]], defined_groups: set
         - defined_groups
     ):
         raise ValueError(f"{threat} rule {table} has undefined groups {sorted(undefined_groups)}")
+    required = frozenset(
+        (Scope(key), group) for key in table.keys() - {"unless"} for group in table[key]
+    )
     return Rule(
         threat=threat,
-        required=frozenset(
-            (Scope(key), group) for key in table.keys() - {"unless"} for group in table[key]
-        ),
+        required=required,
+        required_groups=frozenset(group for _, group in required),
         excluded=frozenset((Scope.TITLE, group) for group in table.get("unless", ())),
     )
 

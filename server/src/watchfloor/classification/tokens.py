@@ -17,10 +17,13 @@ _IGNORED_TEXT = re.compile(
     # Without its commas, the age in "Man, 45, killed" would be parsed as a death toll.
     r"|,(?<=[a-z],) \d{1,3},(?= )"
 )
-_COMBINING_MARK = re.compile("[\u0300-\u036f]")
-_TOKEN = re.compile(r"\d+\.\d+|\w+|\.")
+_NON_DECIMAL_PERIOD = re.compile(r"\.(?!(?<=\d\.)\d)")
+_NON_ASCII = re.compile(r"[^\x00-\x7f]")
 # Characters that Unicode normalization does not decompose.
-_ASCII_EQUIVALENTS = tuple(zip("’\u02bc\u0131łŁøØđĐ", "''ilLoOdD", strict=True))
+_ASCII_EQUIVALENTS = str.maketrans("’\u02bc\u0131łŁøØđĐ", "''ilLoOdD")
+# Translating bytes and splitting on spaces is several times faster than a regex for words.
+_SEPARATORS = bytes(code for code in range(128) if not chr(code).isalnum() and chr(code) != ".")
+_SEPARATORS_TO_SPACES = bytes.maketrans(_SEPARATORS, b" " * len(_SEPARATORS))
 _SENTENCE_PUNCTUATION = "!?;:|"
 
 
@@ -39,15 +42,21 @@ def tokenize(text: str) -> Tokens:
     abbreviation and a thousands separator are removed: "U.S.-led", "Iran's", "Sana'a" and "1,200"
     give "us", "led", "iran", "sanaa" and "1200".
     """
-    text = _IGNORED_TEXT.sub("", text if text.isascii() else _fold_accents(text))
+    if not text.isascii():
+        text = _NON_ASCII.sub(lambda match: _fold_character(match[0]), text)
+    text = _NON_DECIMAL_PERIOD.sub(" . ", _IGNORED_TEXT.sub("", text))
     for character in _SENTENCE_PUNCTUATION:
-        text = text.replace(character, f" {SENTENCE_BREAK} ")
-    spellings = _TOKEN.findall(text)
-    return Tokens(tuple(" ".join(spellings).lower().split()), tuple(spellings))
+        if character in text:
+            text = text.replace(character, " . ")
+    text = text.encode().translate(_SEPARATORS_TO_SPACES).decode()
+    return Tokens(tuple(text.lower().split()), tuple(text.split()))
 
 
-def _fold_accents(text: str) -> str:
-    text = unicodedata.normalize("NFKD", text)
-    for character, equivalent in _ASCII_EQUIVALENTS:
-        text = text.replace(character, equivalent)
-    return text if text.isascii() else _COMBINING_MARK.sub("", text)
+@lru_cache(maxsize=4096)
+def _fold_character(character: str) -> str:
+    """Remove accents and invisible characters; replace non-ASCII punctuation with a space."""
+    return "".join(
+        part if part.isascii() or part.isalnum() else " "
+        for part in unicodedata.normalize("NFKD", character).translate(_ASCII_EQUIVALENTS)
+        if unicodedata.category(part) not in ("Mn", "Cf")
+    )
