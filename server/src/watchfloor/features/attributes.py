@@ -9,6 +9,7 @@ Description = Annotated[str, StringConstraints(min_length=1, max_length=400)]
 CountryCode = Annotated[str, StringConstraints(pattern=r"^[A-Z]{2}$")]
 Year = Annotated[int, Field(ge=1900, le=2100)]
 
+MovementKind = Literal["deployment", "exercise"]
 FacilityStatus = Literal[
     "operating", "under_construction", "planned", "suspended", "damaged", "closed"
 ]
@@ -59,7 +60,7 @@ class CyberAttributes(BaseModel):
 
 
 class MovementAttributes(BaseModel):
-    kind: Literal["deployment", "exercise"]
+    kind: MovementKind
     operator: Label | None = None
     start_year: Year | None = None
 

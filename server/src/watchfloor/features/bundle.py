@@ -4,22 +4,15 @@ import gzip
 import hashlib
 from collections import Counter
 from collections.abc import Sequence
-from dataclasses import dataclass
 
+from watchfloor.api.response_cache import CachedBody
 from watchfloor.features.layers import Layer
 from watchfloor.features.schemas import FeatureBundle, MapFeature
 
 VERSION_LENGTH = 16
 
 
-@dataclass(frozen=True)
-class SerializedBundle:
-    version: str
-    body: bytes
-    gzip_body: bytes
-
-
-def serialize_bundle(features: Sequence[MapFeature], *, is_pro: bool) -> SerializedBundle:
+def serialize_bundle(features: Sequence[MapFeature], *, is_pro: bool) -> CachedBody:
     feature_counts = Counter[Layer](feature.layer for feature in features)
     bundle = FeatureBundle(
         version="",
@@ -27,5 +20,5 @@ def serialize_bundle(features: Sequence[MapFeature], *, is_pro: bool) -> Seriali
         features=[feature for feature in features if is_pro or not feature.pro_only],
     )
     bundle.version = hashlib.sha256(bundle.model_dump_json().encode()).hexdigest()[:VERSION_LENGTH]
-    body = bundle.model_dump_json(by_alias=True).encode()
-    return SerializedBundle(version=bundle.version, body=body, gzip_body=gzip.compress(body))
+    body = bundle.model_dump_json().encode()
+    return CachedBody(etag=f'W/"{bundle.version}"', body=body, gzip_body=gzip.compress(body))

@@ -1,6 +1,7 @@
 """The schema of the catalog files in data/. Positions are [longitude, latitude]."""
 
 from datetime import date
+from itertools import chain
 from typing import Annotated, Generic, Self, TypeVar
 
 from pydantic import BaseModel, ConfigDict, Field, StringConstraints, model_validator
@@ -71,14 +72,14 @@ class PipelineEntry(attributes.PipelineAttributes, Entry):
 
 
 class CableEntry(attributes.CableAttributes, Entry):
-    trunk: list[Key | Position] = Field(
-        min_length=2, description="Keys of landings.toml and open-sea waypoints, in route order."
+    trunks: list[Annotated[list[Key | Position], Field(min_length=2)]] = Field(
+        min_length=1, description="Keys of landings.toml and open-sea waypoints, in route order."
     )
-    branches: list[Key] = Field(default=[], description="Landings that branch off the trunk.")
+    branches: list[Key] = Field(default=[], description="Landings that branch off a trunk.")
 
     @property
     def landing_keys(self) -> list[str]:
-        keys = [stop for stop in [*self.trunk, *self.branches] if isinstance(stop, str)]
+        keys = [stop for stop in chain(*self.trunks, self.branches) if isinstance(stop, str)]
         return list(dict.fromkeys(keys))
 
 

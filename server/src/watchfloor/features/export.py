@@ -14,6 +14,6 @@ def serialize_feature_collection(features: Iterable[MapFeature]) -> bytes:
 
 
 def _to_geojson(feature: MapFeature) -> dict[str, object]:
-    properties = feature.model_dump(mode="json", by_alias=True)
+    properties = feature.model_dump(mode="json")
     geometry = properties.pop("geometry")
     return {"type": "Feature", "id": feature.id, "geometry": geometry, "properties": properties}

@@ -3,10 +3,10 @@
 from datetime import date
 from typing import Annotated, Literal
 
-from pydantic import AwareDatetime, BaseModel, ConfigDict, Field, computed_field
-from pydantic.alias_generators import to_camel
+from pydantic import AwareDatetime, Field, computed_field
 from typing_extensions import TypeAliasType
 
+from watchfloor.api.schemas import ApiSchema
 from watchfloor.enums import LocationPrecision, Region
 from watchfloor.features import attributes
 from watchfloor.features.attributes import CountryCode, Label
@@ -14,15 +14,7 @@ from watchfloor.features.geojson import MultiLineString, MultiPolygon, Point
 from watchfloor.features.layers import Layer
 
 
-class ApiModel(BaseModel):
-    model_config = ConfigDict(
-        alias_generator=to_camel,
-        validate_by_name=True,
-        json_schema_serialization_defaults_required=True,
-    )
-
-
-class Feature(ApiModel):
+class Feature(ApiSchema):
     id: Label
     name: str
     region: Region
@@ -37,23 +29,23 @@ class PointFeature(Feature):
     geometry: Point
 
 
-class FeatureReference(ApiModel):
+class FeatureReference(ApiSchema):
     id: str
     name: str
 
 
-class CableLanding(ApiModel):
+class CableLanding(ApiSchema):
     name: Label
     country_code: CountryCode
 
 
-class VulnerabilityPart(ApiModel):
+class VulnerabilityPart(ApiSchema):
     count: int
     score: int
     max_score: int
 
 
-class RedundancyPart(ApiModel):
+class RedundancyPart(ApiSchema):
     """count and countryCode are null when every landing country has more than five cables."""
 
     count: int | None = Field(description="Cables in service in the least connected country.")
@@ -62,7 +54,7 @@ class RedundancyPart(ApiModel):
     max_score: int
 
 
-class VulnerabilityParts(ApiModel):
+class VulnerabilityParts(ApiSchema):
     chokepoints: VulnerabilityPart
     conflicts: VulnerabilityPart
     redundancy: RedundancyPart
@@ -140,7 +132,11 @@ MapFeature = TypeAliasType(
 )
 
 
-class FeatureBundle(ApiModel):
-    version: str = Field(description="A content hash. The ETag is this value in double quotes.")
+class FeatureBundle(ApiSchema):
+    version: str = Field(description='A content hash. The ETag is W/"<version>".')
     layer_counts: dict[Layer, int] = Field(description="Covers locked layers too.")
     features: list[MapFeature]
+
+
+class MovementList(ApiSchema):
+    items: list[MovementFeature]

@@ -1,0 +1,122 @@
+"""Draws a schematic cable: sea paths between its landings, straightened and then smoothed."""
+
+from collections.abc import Mapping
+from itertools import pairwise
+
+import numpy as np
+import shapely
+
+from scripts.sea_grid import CELL_COSTS, CELL_DEGREES, SeaGrid
+from watchfloor.features.entries import CableEntry, LandingEntry
+from watchfloor.features.geojson import MultiLineString
+from watchfloor.features.geometry import Coordinates, normalize_route
+
+SMOOTHING_ROUND_COUNT = 14
+SMOOTHING_STEP_COUNT = 50
+# Smoothing does not pull a vertex closer to land than this many cells.
+MIN_CLEARANCE = 4
+# The share of a vertex's clearance by which the outermost lane is shifted.
+LANE_WIDTH = 0.55
+LANE_SMOOTHING_STEP_COUNT = 15
+# The poleward bow of a chord in degrees, for each squared degree of longitude that it spans.
+ARC_CURVATURE = 0.0014
+TOLERANCE_DEGREES = 0.02
+
+
+def draw_cable(
+    entry: CableEntry, *, landings: Mapping[str, LandingEntry], grid: SeaGrid, lane: float
+) -> MultiLineString:
+    """lane, from -1 to 1, shifts the trunks sideways so that parallel cables do not overlap."""
+    lines = []
+    branch_keys: list[str] = []
+    for stops in entry.trunks:
+        positions = np.array(
+            [landings[stop].coordinates if isinstance(stop, str) else stop for stop in stops]
+        )
+        lines.append(_shift_to_lane(_draw_line(positions, grid), grid, lane))
+        # Smoothing pulls the trunk offshore, so each intermediate landing needs a branch too.
+        branch_keys += [stop for stop in stops[1:-1] if isinstance(stop, str)]
+    for key in [*branch_keys, *entry.branches]:
+        landing = np.array(landings[key].coordinates)
+        lines.append(_draw_branch(landing, np.vstack(lines), grid))
+    return normalize_route(
+        shapely.get_coordinates(shapely.LineString(line).simplify(TOLERANCE_DEGREES)).tolist()
+        for line in lines
+        # A branch has no length when its landing is already on the cable.
+        if shapely.LineString(line).length > TOLERANCE_DEGREES
+    )
+
+
+def _draw_line(stops: Coordinates, grid: SeaGrid) -> Coordinates:
+    stops = np.column_stack([np.unwrap(stops[:, 0], period=360), stops[:, 1]])
+    legs = [_straighten(grid.find_path(start, end), grid) for start, end in pairwise(stops)]
+    return _smooth(np.vstack(legs), grid)
+
+
+def _draw_branch(landing: Coordinates, vertices: Coordinates, grid: SeaGrid) -> Coordinates:
+    """Head for the nearest of the cable's vertices, and stop at the first one on the way."""
+    offsets = (vertices - landing + 180) % 360 - 180
+    vertices = landing + offsets
+    path = grid.find_path(landing, vertices[np.linalg.norm(offsets, axis=1).argmin()])
+    distances = np.linalg.norm(path[:, np.newaxis] - vertices, axis=2)
+    contact_index = (distances.min(axis=1) < MIN_CLEARANCE * CELL_DEGREES).argmax()
+    return _draw_line(np.array([landing, vertices[distances[contact_index].argmin()]]), grid)
+
+
+def _straighten(path: Coordinates, grid: SeaGrid) -> Coordinates:
+    """Replace the grid's staircase with the longest arcs that cost no more than it does."""
+    if len(path) <= 2:
+        return path
+    arc = _draw_arc(path[0], path[-1], vertex_count=len(path))
+    if _sum_costs(arc, grid) <= _sum_costs(path, grid) + 2:
+        return arc
+    split_index = 1 + np.linalg.norm(path - arc, axis=1)[1:-1].argmax()
+    halves = (path[: split_index + 1], path[split_index:])
+    return np.vstack([_straighten(half, grid) for half in halves])
+
+
+def _draw_arc(start: Coordinates, end: Coordinates, *, vertex_count: int) -> Coordinates:
+    arc = np.linspace(start, end, vertex_count)
+    fractions = np.linspace(0, 1, vertex_count)
+    bow = ARC_CURVATURE * (end[0] - start[0]) ** 2 * np.sin(np.radians(arc[:, 1].mean()))
+    arc[:, 1] += 4 * fractions * (1 - fractions) * bow
+    return arc
+
+
+def _sum_costs(line: Coordinates, grid: SeaGrid) -> float:
+    return float(np.take(CELL_COSTS, grid.get_clearances(line)).sum())
+
+
+def _smooth(line: Coordinates, grid: SeaGrid) -> Coordinates:
+    """Apply Laplacian smoothing with fixed ends, rejecting moves toward nearby land."""
+    for _ in range(SMOOTHING_ROUND_COUNT):
+        line = _resample(line)
+        for _ in range(SMOOTHING_STEP_COUNT):
+            averaged = _average_neighbours(line)
+            min_clearances = np.minimum(grid.get_clearances(line), MIN_CLEARANCE)
+            is_allowed = grid.get_clearances(averaged) >= min_clearances
+            line[is_allowed] = averaged[is_allowed]
+    return _average_neighbours(_resample(line))
+
+
+def _average_neighbours(values: Coordinates) -> Coordinates:
+    averaged = values.copy()
+    averaged[1:-1] = (values[:-2] + values[1:-1] + values[2:]) / 3
+    return averaged
+
+
+def _resample(line: Coordinates) -> Coordinates:
+    distances = np.concatenate([[0], np.linalg.norm(np.diff(line, axis=0), axis=1).cumsum()])
+    samples = np.linspace(0, distances[-1], int(distances[-1] / CELL_DEGREES) + 2)
+    return np.column_stack([np.interp(samples, distances, axis) for axis in line.T])
+
+
+def _shift_to_lane(line: Coordinates, grid: SeaGrid, lane: float) -> Coordinates:
+    tangents = np.gradient(line, axis=0)
+    normals = tangents[:, ::-1] * [-1, 1] / np.linalg.norm(tangents, axis=1, keepdims=True)
+    widths = LANE_WIDTH * CELL_DEGREES * np.maximum(grid.get_clearances(line) - 1, 0)
+    offsets = lane * widths[:, np.newaxis] * normals
+    offsets[[0, -1]] = 0
+    for _ in range(LANE_SMOOTHING_STEP_COUNT):
+        offsets = _average_neighbours(offsets)
+    return _average_neighbours(line + offsets)

@@ -1,0 +1,57 @@
+"""Decides whether a headline reports a military deployment or exercise as a fact."""
+
+import re
+
+from watchfloor.classification.tokens import tokenize
+from watchfloor.features.attributes import MovementKind
+
+_FORCES = (
+    r"troops|soldiers|marines|paratroopers|special forces|brigades?|battalions?|battlegroups?"
+    r"|warships?|destroyers?|frigates?|submarines?|(?:naval|navy) (?:ships?|vessels?|task force)"
+    r"|aircraft carriers?|strike group|(?:us|navy) carrier|fighter jets|warplanes|bombers|f \d\ds?"
+    r"|tanks|artillery|missile (?:systems?|batter(?:y|ies))|air defen[cs]es?"
+)
+_SENDING_VERBS = r"(?:re)?deploy(?:s|ed|ing)?|sends?|sent|sending|dispatch(?:es|ed)?|moves|masses"
+_MOVING_VERBS = (
+    r"(?:re)?deploy(?:s|ed)?|sent|arriv(?:e|es|ed)|transit(?:s|ed)?|sail(?:s|ed)?"
+    r"|head(?:s|ing)? (?:for|to|towards?)"
+)
+_HOLDING_VERBS = (
+    r"begins?|began|starts?|launch(?:es|ed)?|holds?|held|conducts?|stages?|kicks? off|joins?"
+    r"|announces?"
+)
+_EXERCISE_QUALIFIERS = (
+    r"military|naval|navy|army|air|maritime|joint|nato|live fire|combat|defen[cs]e|missile|nuclear"
+    r"|amphibious|blockade"
+)
+_EXERCISES = rf"(?:{_EXERCISE_QUALIFIERS}) (?:drills?|exercises?)|war games|wargames"
+_GAP = r" (?:\w+ ){0,4}"
+
+_PATTERNS: dict[MovementKind, re.Pattern[str]] = {
+    "exercise": re.compile(
+        rf"\b(?:(?:{_HOLDING_VERBS}){_GAP}(?:{_EXERCISES})|(?:{_EXERCISES}) (?:{_HOLDING_VERBS}))\b"
+    ),
+    "deployment": re.compile(
+        rf"\b(?:(?:{_SENDING_VERBS}){_GAP}(?:{_FORCES})|(?:{_FORCES}) (?:{_MOVING_VERBS}))\b"
+    ),
+}
+# Speculation, intention, denial and commentary.
+_NON_FACTUAL = re.compile(
+    r"\b(?:could|may|might|would|should|will|if|whether|possible|considers?|considering|weighs?"
+    r"|mulls?|plans?|threat(?:ens?)?|proposes?|urges?|calls?|not|no|wont|den(?:y|ies)|rules? out"
+    r"|rejects?|against|judge|court|how|why|what|to (?:be|deploy|send|dispatch|hold|conduct|stage"
+    r"|join|begin|start|launch|arrive|sail|head))\b"
+)
+
+# Every title that a pattern matches has a word with one of these prefixes.
+SEARCH_PREFIXES = (
+    *("deploy", "redeploy", "send", "sent", "dispatch", "moves", "masses"),
+    *("arriv", "transit", "sail", "head", "drill", "exercise", "games", "wargames"),
+)
+
+
+def detect_movement(title: str) -> MovementKind | None:
+    text = " ".join(tokenize(title).words)
+    if "?" in title or _NON_FACTUAL.search(text):
+        return None
+    return next((kind for kind, pattern in _PATTERNS.items() if pattern.search(text)), None)
