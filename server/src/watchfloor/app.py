@@ -16,6 +16,7 @@ from watchfloor.billing.router import router as billing_router
 from watchfloor.context import Context
 from watchfloor.credits.router import router as credits_router
 from watchfloor.dependencies import Dependencies
+from watchfloor.features.router import router as features_router
 from watchfloor.health.router import router as health_router
 from watchfloor.live.broadcaster import Broadcaster
 from watchfloor.live.router import router as live_router
@@ -28,6 +29,7 @@ from watchfloor.sources.router import router as sources_router
 
 ROUTERS = [
     news_router,
+    features_router,
     quakes_router,
     sources_router,
     credits_router,

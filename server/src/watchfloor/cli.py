@@ -67,6 +67,15 @@ def migrate_storage() -> None:
     prepare_storage(Context(settings, create_dependencies(settings)))
 
 
+@app.command("export-features")
+def export_features() -> None:
+    """Print the built-in map catalog, all layers, as one GeoJSON FeatureCollection."""
+    from watchfloor.features.builtin import load_builtin_features
+    from watchfloor.features.export import serialize_feature_collection
+
+    typer.echo(serialize_feature_collection(load_builtin_features()))
+
+
 @app.command("export-openapi")
 def export_openapi() -> None:
     """Print the OpenAPI document."""

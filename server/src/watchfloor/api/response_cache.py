@@ -23,11 +23,15 @@ BodyLoader = Callable[[Session], BaseModel]
 
 
 @dataclass(frozen=True)
-class CacheEntry:
-    version: int
+class CachedBody:
     etag: str
     body: bytes
     gzip_body: bytes
+
+
+@dataclass(frozen=True)
+class CacheEntry(CachedBody):
+    version: int
 
 
 class ResponseCache:
@@ -51,7 +55,7 @@ class ResponseCache:
                 if entry is None:
                     entry = await run_in_threadpool(self._load_entry, version, load_body)
                     self._set_entry(entry_key, entry)
-        return _build_response(request, entry)
+        return build_response(request, entry)
 
     def _get_entry(self, key: Hashable, version: int) -> CacheEntry | None:
         entry = self._entries.get(key)
@@ -69,12 +73,13 @@ class ResponseCache:
         with self._database.begin_read() as session:
             body = load_body(session).model_dump_json().encode()
         etag = f'W/"{hashlib.sha256(body).hexdigest()[:20]}"'
-        return CacheEntry(version, etag, body, gzip.compress(body, compresslevel=6))
+        return CacheEntry(etag, body, gzip.compress(body, compresslevel=6), version)
 
 
-def _build_response(request: Request, entry: CacheEntry) -> Response:
+def build_response(request: Request, entry: CachedBody) -> Response:
     headers = {"ETag": entry.etag, "Cache-Control": "no-cache"}
-    if entry.etag in request.headers.get("If-None-Match", ""):
+    # If-None-Match compares weakly, so a tag matches with or without its W/ prefix.
+    if entry.etag.removeprefix("W/") in request.headers.get("If-None-Match", ""):
         return Response(status_code=HTTPStatus.NOT_MODIFIED, headers=headers)
     if "gzip" in request.headers.get("Accept-Encoding", ""):
         headers |= {"Content-Encoding": "gzip", "Vary": "Accept-Encoding"}

@@ -1,6 +1,8 @@
 """Converts catalog entries to API features."""
 
+from collections.abc import Sequence
 from datetime import UTC, datetime, time
+from functools import cache
 
 from pydantic import TypeAdapter
 
@@ -24,7 +26,8 @@ UNCHECKED_SOURCE = "Model-compiled, unchecked"
 _FEATURE_ADAPTER: TypeAdapter[MapFeature] = TypeAdapter(MapFeature)
 
 
-def load_builtin_features() -> list[MapFeature]:
+@cache
+def load_builtin_features() -> Sequence[MapFeature]:
     catalog = load_catalog()
     return derive_proximity_fields(
         [feature for layer in Layer for feature in _build_layer(catalog, layer)]
