@@ -22,6 +22,8 @@ Row = tuple[str | float, ...]
 MIN_SOURCE_POPULATION = 5000
 MIN_TOWN_POPULATION = 100_000
 MIN_CITY_POPULATION = 500_000
+# A name such as "As Salt" matches English text and makes the index probe at every "as".
+STOP_WORDS = {"a", "an", "as", "at", "city", "the"}
 REGION_POINT_SPACING_KM = 400
 # The seismically active Aleutians have no city, so their nearest neighbour would be in Kamchatka.
 ALEUTIAN_POINTS = [(52.9, 172.9), (51.88, -176.66), (53.87, -166.54)]
@@ -61,7 +63,7 @@ def find_central_point(cities: list[City]) -> tuple[float, float]:
 def build_city_rows(country: Country, cities: list[City]) -> Iterator[Row]:
     capital_words = tokenize(country["capital"]).words
     for city in cities:
-        if city["population"] < MIN_TOWN_POPULATION:
+        if city["population"] < MIN_TOWN_POPULATION or fold_name(city)[0] in STOP_WORDS:
             continue
         if fold_name(city) == capital_words:
             kind = "capital"
