@@ -26,6 +26,7 @@ from watchfloor.news.router import router as news_router
 from watchfloor.quakes.router import router as quakes_router
 from watchfloor.settings import Settings
 from watchfloor.sources.router import router as sources_router
+from watchfloor.tension.router import router as tension_router
 
 ROUTERS = [
     news_router,
@@ -34,6 +35,7 @@ ROUTERS = [
     sources_router,
     credits_router,
     billing_router,
+    tension_router,
     live_router,
     health_router,
 ]

@@ -1,0 +1,47 @@
+from datetime import datetime
+from functools import partial
+from typing import Annotated
+
+from fastapi import APIRouter, Depends, Path, Request, Response
+
+from watchfloor.api.injection import ContextDependency, ResponseCacheDependency
+from watchfloor.billing.access import require_pro
+from watchfloor.context import Context
+from watchfloor.live.schemas import Resource
+from watchfloor.tension import service
+from watchfloor.tension.schemas import TensionOverview, TensionPairDetail
+
+router = APIRouter(tags=["tension"], dependencies=[Depends(require_pro)])
+
+
+@router.get("/tension", response_model=TensionOverview)
+async def get_tension(
+    request: Request, context: ContextDependency, cache: ResponseCacheDependency
+) -> Response:
+    """Get the global alert tier, the activity index and every pair's score."""
+    return await cache.get_response(
+        request,
+        resource=Resource.TENSION,
+        key=_get_current_minute(context),
+        load_body=service.get_overview,
+    )
+
+
+@router.get("/tension/pairs/{id}", response_model=TensionPairDetail)
+async def get_tension_pair(
+    request: Request,
+    pair_id: Annotated[str, Path(alias="id", pattern=r"^[A-Z]{2}-[A-Z]{2}$")],
+    context: ContextDependency,
+    cache: ResponseCacheDependency,
+) -> Response:
+    return await cache.get_response(
+        request,
+        resource=Resource.TENSION,
+        key=(pair_id, _get_current_minute(context)),
+        load_body=partial(service.get_pair_detail, pair_id=pair_id),
+    )
+
+
+def _get_current_minute(context: Context) -> datetime:
+    """Part of each cache key, because updated_at advances without a new resource version."""
+    return context.get_time().replace(second=0, microsecond=0)
