@@ -16,7 +16,7 @@ _NUMBER_WORDS = {
     # A vague quantity has its minimum value.
     **{"dozen": 12, "dozens": 24, "scores": 40, "hundred": 100, "hundreds": 200, "thousands": 2000},
 }
-_NON_PERSON_UNITS = "years?|months?|weeks?|days?|hours?|percent|per|km|miles?|birds|cattle|animals"
+_NON_PERSON_UNITS = "years?|months?|weeks?|days?|hours?|percent|per|million|km|miles?|birds|cattle"
 _COUNT = (
     rf"(?!(?:19|20)(?!00)\d\d\b)(?P<count>[0-9]{{1,6}}|{'|'.join(_NUMBER_WORDS)})"
     rf"(?: (?:{_UNITS}))?\b(?!\.\d| (?:{_NON_PERSON_UNITS})\b)"

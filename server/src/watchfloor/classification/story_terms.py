@@ -5,7 +5,7 @@ from functools import lru_cache
 
 from watchfloor.classification.tokens import tokenize
 
-TITLE_WEIGHT = 2.0
+TITLE_WEIGHT = 3.0
 SUMMARY_WEIGHT = 1.0
 # Later words of a summary are background, and a full-text feed would outweigh its own title.
 MAX_SUMMARY_WORD_COUNT = 60
@@ -18,6 +18,11 @@ _STOP_WORD = re.compile(
     "|says|she|so|some|than|that|the|their|them|there|these|they|this|to|up|update|updates|video"
     "|was|watch|we|were|what|when|where|which|while|who|why|will|with|would|you"
 )
+# Publishers choose freely among these stems when they report one violent event.
+_SYNONYMS = {
+    **dict.fromkeys(("dead", "deadly", "death", "die", "died"), "kill"),
+    **dict.fromkeys(("airstr", "strik", "struck"), "attack"),
+}
 _SUFFIX = re.compile(r"(?<=\w{3})(?:ings?|ed|es|e|(?<!s)s)$")
 
 
@@ -35,4 +40,7 @@ def _list_stems(words: tuple[str, ...]) -> list[str]:
 
 @lru_cache(maxsize=50_000)
 def _stem_word(word: str) -> str | None:
-    return None if _STOP_WORD.fullmatch(word) else _SUFFIX.sub("", word)[:STEM_LENGTH]
+    if _STOP_WORD.fullmatch(word):
+        return None
+    stem = _SUFFIX.sub("", word)[:STEM_LENGTH]
+    return _SYNONYMS.get(stem, stem)
