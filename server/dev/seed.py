@@ -2,6 +2,7 @@
 
 from contextlib import closing
 from dataclasses import asdict
+from datetime import timedelta
 
 import orjson
 from sqlalchemy import delete, update
@@ -20,6 +21,12 @@ from watchfloor.quakes.parser import parse_quakes
 from watchfloor.quakes.service import replace_quakes
 from watchfloor.sources.catalog import SourceDefinition, replace_sources
 from watchfloor.sources.models import SourceRecord
+from watchfloor.tension.indexing import record_ingestion_day
+from watchfloor.tension.models import IngestionDayRecord, OverviewRecord
+from watchfloor.tension.service import recompute_overview
+
+# The sample items raise the tier from 3 to 4 between the first two of these ages.
+SEED_STAGE_AGES = (timedelta(hours=6), timedelta(hours=5), timedelta(0))
 
 
 def prepare_database(config: DevConfig) -> None:
@@ -48,19 +55,30 @@ def seed_sources(context: Context, config: DevConfig) -> None:
 
 
 def seed_news(context: Context, config: DevConfig) -> None:
-    """Store all feeds in one batch, so that stories form in publication order across sources."""
+    """Store all feeds together, so that stories form in publication order across sources."""
     now = config.started_at
     items = build_sample_items(now)
     entries_by_source_id = {
         source.id: parse_feed(render_feed(source, items, base_url=config.upstream_url), now=now)
         for source in SAMPLE_SOURCES
     }
-    with begin_ingestion(context.database, now=now) as transaction:
-        transaction.store_entries(entries_by_source_id)
+    with context.database.begin_write() as session:
+        session.execute(delete(OverviewRecord))
+        session.execute(delete(IngestionDayRecord))
         # The sample history stands for a server that has been running all that time.
-        transaction.session.execute(
-            update(NewsItemRecord).values(first_seen_at=NewsItemRecord.published_at)
-        )
+        for day in {item.published_at.date() for item in items}:
+            record_ingestion_day(session, day)
+    for stage_time in (now - age for age in SEED_STAGE_AGES):
+        with begin_ingestion(context.database, now=stage_time) as transaction:
+            batch = transaction.store_entries(
+                {
+                    source_id: [entry for entry in entries if entry.published_at <= stage_time]
+                    for source_id, entries in entries_by_source_id.items()
+                }
+            )
+            for item in batch.added_items:
+                item.first_seen_at = item.published_at
+        recompute_overview(context.database, now=stage_time)
 
 
 def seed_quakes(context: Context, config: DevConfig) -> None:

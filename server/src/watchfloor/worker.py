@@ -13,7 +13,7 @@ from watchfloor.ingestion.tasks import poll_sources
 from watchfloor.news.tasks import prune_news
 from watchfloor.quakes.tasks import refresh_quakes
 from watchfloor.settings import Settings
-from watchfloor.tension.tasks import refresh_tension, score_new_items
+from watchfloor.tension.tasks import refresh_tension
 
 DEFAULT_THREAD_COUNT = 16
 
@@ -29,7 +29,6 @@ TASK_INTERVALS: dict[Callable[..., None], timedelta | None] = {
     refresh_quakes: timedelta(minutes=2),
     prune_news: timedelta(hours=1),
     refresh_tension: timedelta(minutes=1),
-    score_new_items: None,
     prune_broker: timedelta(minutes=10),
     recheck_play_subscriptions: timedelta(minutes=1),
 }

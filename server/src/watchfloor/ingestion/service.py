@@ -12,6 +12,8 @@ from watchfloor.ingestion.leases import postpone_host, release_source
 from watchfloor.ingestion.parser import parse_feed
 from watchfloor.ingestion.store import begin_ingestion
 from watchfloor.sources.models import SourceRecord
+from watchfloor.tension.indexing import is_scored_item
+from watchfloor.tension.tasks import refresh_tension
 
 ACCEPTED_TYPES = "application/rss+xml, application/atom+xml, application/xml;q=0.9, */*;q=0.8"
 THROTTLING_STATUS_CODES = {HTTPStatus.TOO_MANY_REQUESTS, HTTPStatus.SERVICE_UNAVAILABLE}
@@ -92,6 +94,8 @@ def _ingest_document(context: Context, claimed_source: SourceRecord, document: D
         if document.has_moved_permanently:
             source.redirect_url = document.url
         _record_success(context, source, document)
+    if batch.updated_items or any(map(is_scored_item, batch.added_items)):
+        context.enqueue_task(refresh_tension)
     logger.info(
         "source_polled",
         source_id=source.id,

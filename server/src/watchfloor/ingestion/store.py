@@ -20,6 +20,7 @@ from watchfloor.live.service import mark_resource_changed
 from watchfloor.news.models import NewsItemRecord, StoredLocation
 from watchfloor.news.search import build_search_text
 from watchfloor.news.storage import NEWS_RETENTION, lock_news
+from watchfloor.tension.indexing import record_ingestion_day, replace_mentions
 
 _story_assigner_lock = threading.Lock()
 
@@ -63,6 +64,8 @@ class IngestionTransaction:
             self.story_assigner.insert_with_stories(self.session, batch.added_items, now=self.now)
         if batch.updated_items:
             mark_resource_changed(self.session, Resource.NEWS)
+        replace_mentions(self.session, batch.added_items + batch.updated_items)
+        record_ingestion_day(self.session, self.now.date())
         return batch
 
     def _load_items(self, item_ids: list[str]) -> dict[str, NewsItemRecord]:

@@ -1,43 +1,30 @@
-"""Derives mentions and ingestion days from the items ingested or edited since the last run."""
+"""Records, inside an ingestion transaction, what scoring needs to know about its items."""
 
 from collections.abc import Sequence
+from datetime import date
 
-from sqlalchemy import delete, insert, select
+from sqlalchemy import delete, insert
+from sqlalchemy.orm import Session
 
-from watchfloor.database import Database, build_upsert
+from watchfloor.database import build_upsert
 from watchfloor.enums import Threat
 from watchfloor.news.models import NewsItemRecord
 from watchfloor.tension.catalog import find_pair_ids, has_activity_phrase
-from watchfloor.tension.models import (
-    ACTIVITY_SUBJECT_ID,
-    IngestionDayRecord,
-    MentionRecord,
-    TensionStateRecord,
-)
+from watchfloor.tension.models import ACTIVITY_SUBJECT_ID, IngestionDayRecord, MentionRecord
 from watchfloor.tension.scoring import PAIR_WEIGHTS
-from watchfloor.tension.state import lock_state
-
-BATCH_SIZE = 1000
 
 
-def index_new_items(database: Database) -> bool:
-    """Return whether any indexed item can change a score, the tier or the activity index."""
-    has_changes = False
-    while True:
-        with database.begin_read() as session:
-            last_number = session.scalar(select(TensionStateRecord.last_ingestion_number)) or 0
-            items = session.scalars(
-                select(NewsItemRecord)
-                .where(NewsItemRecord.ingestion_number > last_number)
-                .order_by(NewsItemRecord.ingestion_number)
-                .limit(BATCH_SIZE)
-            ).all()
-        if not items:
-            return has_changes
-        has_changes |= _index_batch(database, items, last_number=last_number)
+def record_ingestion_day(session: Session, day: date) -> None:
+    session.execute(
+        build_upsert(session, IngestionDayRecord).values(day=day).on_conflict_do_nothing()
+    )
 
 
-def _index_batch(database: Database, items: Sequence[NewsItemRecord], *, last_number: int) -> bool:
+def replace_mentions(session: Session, items: Sequence[NewsItemRecord]) -> None:
+    """Store the mentions of new or edited items, which already have their sort_key."""
+    # A feed that repeats a link with another title adds and edits one item in the same batch.
+    items_by_key = {item.sort_key: item for item in items}
+    session.execute(delete(MentionRecord).where(MentionRecord.sort_key.in_(items_by_key)))
     mentions = [
         {
             "subject_id": subject_id,
@@ -45,27 +32,16 @@ def _index_batch(database: Database, items: Sequence[NewsItemRecord], *, last_nu
             "day": item.published_at.date(),
             "threat": item.threat,
         }
-        for item in items
+        for item in items_by_key.values()
         for subject_id in _list_subject_ids(item)
     ]
-    with database.begin_write() as session:
-        state = lock_state(session)
-        if state.last_ingestion_number != last_number:
-            # A concurrent run has indexed these items.
-            return False
-        state.last_ingestion_number = items[-1].ingestion_number
-        deleted_keys = session.scalars(
-            delete(MentionRecord)
-            .where(MentionRecord.sort_key.in_([item.sort_key for item in items]))
-            .returning(MentionRecord.sort_key)
-        ).all()
-        if mentions:
-            session.execute(insert(MentionRecord), mentions)
-        session.execute(
-            build_upsert(session, IngestionDayRecord).on_conflict_do_nothing(),
-            [{"day": day} for day in {item.first_seen_at.date() for item in items}],
-        )
-    return bool(mentions or deleted_keys) or any(item.threat is Threat.CRITICAL for item in items)
+    if mentions:
+        session.execute(insert(MentionRecord), mentions)
+
+
+def is_scored_item(item: NewsItemRecord) -> bool:
+    """Return whether item counts toward a pair, the tier or the activity index."""
+    return item.threat is Threat.CRITICAL or bool(_list_subject_ids(item))
 
 
 def _list_subject_ids(item: NewsItemRecord) -> list[str]:

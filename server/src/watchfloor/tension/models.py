@@ -1,6 +1,6 @@
 from datetime import date
 
-from sqlalchemy import BigInteger, ForeignKey, Index, Text
+from sqlalchemy import ForeignKey, Index, Text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from watchfloor.database import Base
@@ -8,7 +8,7 @@ from watchfloor.enums import Threat
 from watchfloor.news.models import SortKey
 
 ACTIVITY_SUBJECT_ID = "activity"
-STATE_ID = 1
+OVERVIEW_ID = 1
 
 
 class MentionRecord(Base):
@@ -28,19 +28,17 @@ class MentionRecord(Base):
 
 
 class IngestionDayRecord(Base):
-    """A UTC day on which at least one item was first seen. Any other day is a gap."""
+    """A UTC day on which a feed was ingested. Any other day is a gap."""
 
     __tablename__ = "tension_ingestion_days"
 
     day: Mapped[date] = mapped_column(primary_key=True)
 
 
-class TensionStateRecord(Base):
-    """One row, whose id is STATE_ID."""
+class OverviewRecord(Base):
+    """The latest TensionOverview. The table has one row, whose id is OVERVIEW_ID."""
 
-    __tablename__ = "tension_state"
+    __tablename__ = "tension_overview"
 
     id: Mapped[int] = mapped_column(primary_key=True, autoincrement=False)
-    # The mentions cover every news item up to this ingestion_number.
-    last_ingestion_number: Mapped[int] = mapped_column(BigInteger)
-    overview_json: Mapped[str | None] = mapped_column(Text, deferred=True)
+    body_json: Mapped[str] = mapped_column(Text)

@@ -21,7 +21,7 @@ from watchfloor.tension.tier import TIER_LABELS, compute_tier, get_score_level
 
 
 def build_overview(coverage: Coverage, *, now: datetime) -> TensionOverview:
-    """The tier has no previous_level and is dated now; service.store_overview corrects both."""
+    """The tier has no previous_level and is dated now; storing it corrects both."""
     pairs = [_build_pair(pair, coverage, now) for pair in PAIRS]
     pairs.sort(key=lambda pair: (-pair.score, -pair.raw_score, pair.name))
     return TensionOverview(

@@ -1,40 +1,34 @@
 """Stores the computed overview and reads it for the API."""
 
+from datetime import datetime
 from http import HTTPStatus
 
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from watchfloor.api.errors import ApiError, NotFoundError
+from watchfloor.database import Database, acquire_transaction_lock
 from watchfloor.live.schemas import Resource
 from watchfloor.live.service import mark_resource_changed
 from watchfloor.news.service import load_items
-from watchfloor.tension.models import MentionRecord
+from watchfloor.tension.coverage import load_coverage
+from watchfloor.tension.models import OVERVIEW_ID, MentionRecord, OverviewRecord
+from watchfloor.tension.overview import build_overview
 from watchfloor.tension.schemas import TensionOverview, TensionPairDetail
-from watchfloor.tension.state import find_overview, lock_state
 
 MAX_RELATED_ITEMS = 50
 
 
-def store_overview(session: Session, overview: TensionOverview) -> None:
-    """Carry the tier's history into overview, store it, and notify /live if a value changed."""
-    state = lock_state(session)
-    previous = find_overview(session)
-    if previous is not None:
-        if previous.updated_at > overview.updated_at:
-            return
-        if previous.tier.level == overview.tier.level:
-            overview.tier.previous_level = previous.tier.previous_level
-            overview.tier.changed_at = previous.tier.changed_at
-        else:
-            overview.tier.previous_level = previous.tier.level
-    state.overview_json = overview.model_dump_json()
-    if previous is None or _serialize_values(previous) != _serialize_values(overview):
-        mark_resource_changed(session, Resource.TENSION)
+def recompute_overview(database: Database, *, now: datetime) -> None:
+    with database.begin_read() as session:
+        coverage = load_coverage(session, now=now)
+    overview = build_overview(coverage, now=now)
+    with database.begin_write() as session:
+        _store_overview(session, overview)
 
 
 def get_overview(session: Session) -> TensionOverview:
-    overview = find_overview(session)
+    overview = _find_overview(session)
     if overview is None:
         raise ApiError(
             HTTPStatus.SERVICE_UNAVAILABLE,
@@ -55,6 +49,28 @@ def get_pair_detail(session: Session, pair_id: str) -> TensionPairDetail:
         .limit(MAX_RELATED_ITEMS)
     ).all()
     return TensionPairDetail(pair=pair, related_news=load_items(session, sort_keys))
+
+
+def _find_overview(session: Session) -> TensionOverview | None:
+    record = session.get(OverviewRecord, OVERVIEW_ID)
+    return TensionOverview.model_validate_json(record.body_json) if record else None
+
+
+def _store_overview(session: Session, overview: TensionOverview) -> None:
+    """Carry the tier's history into overview, store it, and notify /live if a value changed."""
+    acquire_transaction_lock(session, OverviewRecord.__tablename__)
+    previous = _find_overview(session)
+    if previous is not None:
+        if previous.updated_at > overview.updated_at:
+            return
+        if previous.tier.level == overview.tier.level:
+            overview.tier.previous_level = previous.tier.previous_level
+            overview.tier.changed_at = previous.tier.changed_at
+        else:
+            overview.tier.previous_level = previous.tier.level
+    session.merge(OverviewRecord(id=OVERVIEW_ID, body_json=overview.model_dump_json()))
+    if previous is None or _serialize_values(previous) != _serialize_values(overview):
+        mark_resource_changed(session, Resource.TENSION)
 
 
 def _serialize_values(overview: TensionOverview) -> str:

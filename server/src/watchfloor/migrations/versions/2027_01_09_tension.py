@@ -1,4 +1,4 @@
-"""Create tension mentions, ingestion days and state."""
+"""Create tension mentions, ingestion days and the overview."""
 
 import sqlalchemy as sa
 from alembic import op
@@ -14,11 +14,10 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("day", name=op.f("pk_tension_ingestion_days")),
     )
     op.create_table(
-        "tension_state",
+        "tension_overview",
         sa.Column("id", sa.Integer(), autoincrement=False, nullable=False),
-        sa.Column("last_ingestion_number", sa.BigInteger(), nullable=False),
-        sa.Column("overview_json", sa.Text(), nullable=True),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_tension_state")),
+        sa.Column("body_json", sa.Text(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_tension_overview")),
     )
     op.create_table(
         "tension_mentions",

@@ -1,0 +1,28 @@
+from collections import Counter
+
+from dev.sample_data.items import build_sample_items, build_ticker_item
+from dev.sample_data.quakes import build_sample_quakes
+from tests.support.fakes import NOW
+from watchfloor.classification.threat import classify_threat
+from watchfloor.tension.catalog import has_activity_phrase
+
+
+def test_no_sample_title_repeats():
+    assert max(Counter(item.slug for item in build_sample_items(NOW)).values()) == 1
+
+
+def test_no_ticker_title_repeats_in_200_items():
+    assert len({build_ticker_item(index, NOW).title for index in range(200)}) == 200
+
+
+def test_ticker_items_change_no_score():
+    items = [build_ticker_item(index, NOW) for index in range(200)]
+    texts = [{"title": item.title, "summary": item.summary} for item in items]
+    assert {classify_threat(**text).threat for text in texts} == {"low"}
+    assert {has_activity_phrase(**text) for text in texts} == {False}
+
+
+def test_quakes_include_one_explosion():
+    features = build_sample_quakes(NOW)["features"]
+    event_types = Counter(feature["properties"]["type"] for feature in features)
+    assert event_types == {"earthquake": 98, "explosion": 1}
