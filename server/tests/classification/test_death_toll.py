@@ -18,7 +18,8 @@ def find_death_counts(text):
         ("Twenty-two die in stampede", [20]),
         ("Dozens killed in raid", [24]),
         ("18 people, including three children, were killed", [18]),
-        ("3 killed, dozens wounded", [3]),
+        ("3 soldiers killed, dozens wounded", [3]),
+        ("Four killed, thousands lose power", [4]),
         ("Gunmen killed 30, wounded 50", [30]),
     ],
 )

@@ -100,6 +100,7 @@ def test_exception_does_not_cancel_an_attack(title):
         ("Beirut bombing kills 19", "high"),
         ("Beirut bombing kills 20", "critical"),
         ("Beirut bombing kills 70", "critical"),
+        ("Over 20 killed in Beirut bombing", "critical"),
         ("Floods kill 19 in Peru", "low"),
         ("Floods kill 20 in Peru", "high"),
         ("Floods kill 99 in Peru", "high"),
@@ -134,12 +135,17 @@ def test_event_type_sets_level(title, expected):
     [
         "Port reopens after drone attack",
         "Envoy condemns drone attack",
+        "Minister resigns over drone attack",
         "How a drone attack changed the campaign",
         "Man jailed for bombing that killed 40",
     ],
 )
 def test_aftermath_or_analysis_of_attack_is_medium(title):
     assert get_threat(title) == "medium"
+
+
+def test_commentary_word_does_not_hide_a_new_mass_killing():
+    assert get_threat("Shelling kills 60, two years after truce") == "critical"
 
 
 def test_background_ends_with_its_clause():

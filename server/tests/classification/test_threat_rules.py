@@ -4,6 +4,7 @@ from watchfloor.classification.threat_rules import parse_rule_set
 
 TERMS = """
 [death_tolls]
+[background]
 [terms]
 actor = ["army/navy"]
 attack = ["@actor strikes/shells"]

@@ -45,13 +45,15 @@ _NOT_DESIGNATION = "".join(
 _PATTERNS = (
     re.compile(rf"\b(?P<word>kill(?:s|ed|ing)?|massacred?) {_QUALIFIER}{_COUNT}{_NOT_SURVIVORS}"),
     re.compile(
-        rf"(?<![\w.]){_NOT_DESIGNATION}{_COUNT} {_NOUN_PHRASE}"
+        rf"(?<![\w.]){_NOT_DESIGNATION}(?:over |about )?{_COUNT} {_NOUN_PHRASE}"
         r"(?P<word>killed|dead|die|died|deaths|fatalities|massacred)\b"
     ),
     re.compile(
-        rf"\b(?P<word>(?:death )?toll) (?:\w+ ){{0,8}}?(?:{_TOLL_VERBS}) {_QUALIFIER}{_COUNT}"
+        rf"\b(?P<word>(?:death )?toll) (?:(?!since)\w+ ){{0,8}}?"
+        rf"(?:{_TOLL_VERBS}) {_QUALIFIER}{_COUNT}"
     ),
 )
+_PASSIVE_MARKERS = frozenset({"are", "been", "is", "people", "was", "were", *_NUMBER_WORDS})
 # Testing for these words first spares most texts the slower patterns.
 _DEATH_WORDS = frozenset(
     {"kill", "kills", "killed", "killing", "massacre", "massacred"}
@@ -69,7 +71,16 @@ def find_death_tolls(words: tuple[str, ...]) -> list[PhraseMatch[DeathToll]]:
     if _DEATH_WORDS.isdisjoint(words):
         return []
     text = " ".join(words)
-    return [_parse_match(match) for pattern in _PATTERNS for match in pattern.finditer(text)]
+    matches = [match for pattern in _PATTERNS for match in pattern.finditer(text)]
+    return [_parse_match(match) for match in matches if not _is_count_after_passive_verb(match)]
+
+
+def _is_count_after_passive_verb(match: re.Match[str]) -> bool:
+    """Detect "killed thousands" in "Four killed, thousands lose power"."""
+    previous_word = match.string[: match.start()].rstrip().rpartition(" ")[2]
+    return match[0].startswith("killed") and (
+        previous_word.isdigit() or previous_word in _PASSIVE_MARKERS
+    )
 
 
 def _parse_match(match: re.Match[str]) -> PhraseMatch[DeathToll]:

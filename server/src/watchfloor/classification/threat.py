@@ -12,8 +12,6 @@ from watchfloor.classification.tokens import SENTENCE_BREAK, tokenize
 from watchfloor.enums import Threat
 
 EXCEPTION_GROUP = "exception"
-BACKGROUND_CUE_GROUP = "background_cue"
-BACKGROUND_WORD_COUNT = 6
 CLAUSE_BREAKS = frozenset({SENTENCE_BREAK, "as", "but", "while"})
 # The scopes that contain a word, by (is_in_title, is_lead).
 SCOPES = {
@@ -76,16 +74,18 @@ def _match_conditions(
 ) -> dict[Condition, PhraseMatch[Term]]:
     """Map each condition that the item satisfies to its first match."""
     conditions: dict[Condition, PhraseMatch[Term]] = {}
-    background = range(0)
+    word_counts_by_cue = load_rule_set().background_word_counts_by_cue
+    background_indexes: set[int] = set()
     for match in sorted(matches, key=attrgetter("start")):
         start, end, term = match
-        is_lead = start not in background or not CLAUSE_BREAKS.isdisjoint(
-            words[background.start : start]
-        )
-        for condition in product(SCOPES[start < title_length, is_lead], term.groups):
+        scopes = SCOPES[start < title_length, start not in background_indexes]
+        for condition in product(scopes, term.groups):
             conditions.setdefault(condition, match)
-        if BACKGROUND_CUE_GROUP in term.groups:
-            background = range(end, end + BACKGROUND_WORD_COUNT)
+        for cue in term.groups.intersection(word_counts_by_cue):
+            for index, word in enumerate(words[end : end + word_counts_by_cue[cue]], start=end):
+                if word in CLAUSE_BREAKS:
+                    break
+                background_indexes.add(index)
     return conditions
 
 

@@ -45,6 +45,7 @@ class RuleSet(NamedTuple):
     rules: list[Rule]
     terms: PhraseIndex[Term]
     min_deaths_by_group: dict[str, int]
+    background_word_counts_by_cue: dict[str, int]
 
 
 @cache
@@ -62,7 +63,8 @@ def parse_rule_set(source: str) -> RuleSet:
         for table in tables
     ]
     rules.sort(key=lambda rule: THREAT_RANK[rule.threat], reverse=True)
-    return RuleSet(rules, _build_term_index(document["terms"]), document["death_tolls"])
+    terms = _build_term_index(document["terms"])
+    return RuleSet(rules, terms, document["death_tolls"], document["background"])
 
 
 def _parse_rule(threat: Threat, table: dict[str, list[str]], defined_groups: set[str]) -> Rule:
