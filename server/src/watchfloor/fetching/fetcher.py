@@ -120,11 +120,13 @@ async def _read_body(response: httpx.Response) -> bytes:
     async for chunk in response.aiter_raw():
         body += chunk
         _check_size(len(body))
-    if response.headers.get("Content-Encoding", "").lower() != "gzip":
+    if not body or response.headers.get("Content-Encoding", "").lower() != "gzip":
         return bytes(body)
     decompressor = zlib.decompressobj(wbits=zlib.MAX_WBITS | 16)
     decompressed_body = decompressor.decompress(body, max_length=MAX_DOCUMENT_BYTES + 1)
     _check_size(len(decompressed_body))
+    if not decompressor.eof:
+        raise FetchError("cannot decompress a truncated gzip body")
     return decompressed_body
 
 

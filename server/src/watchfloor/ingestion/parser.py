@@ -2,6 +2,7 @@
 
 import io
 import re
+import sys
 from dataclasses import dataclass
 from datetime import datetime
 
@@ -10,12 +11,14 @@ from feedparser.encodings import convert_to_utf8
 
 from watchfloor.ingestion.dates import parse_date
 from watchfloor.ingestion.sanitizer import sanitize_summary, sanitize_title
-from watchfloor.ingestion.urls import compute_item_id, is_http_url
+from watchfloor.ingestion.urls import compute_item_id, resolve_http_url
 
 MAX_ENTRY_COUNT = 2000
 ENTRY_START_TAG = re.compile(rb"<(?:\w+:)?(?:item|entry)[\s/>]", re.IGNORECASE)
 # Any declaration but one character reference or a short literal can multiply the document's size.
 EXPANDING_ENTITY = re.compile(rb'<!ENTITY(?!\s+\w+\s+"(?:&#\w+;|[^"&<]{0,16})"\s*>)')
+NUMERIC_REFERENCE = re.compile(rb"&#(?:x([0-9a-f]{1,20})|([0-9]{1,20}));", re.IGNORECASE)
+SURROGATES = range(0xD800, 0xE000)
 
 
 class FeedError(Exception):
@@ -38,16 +41,15 @@ def parse_feed(
 
     A missing, unreadable or future date becomes now.
     """
+    document = _parse_document(body, base_url, content_type)
     entries_by_id: dict[str, FeedEntry] = {}
-    for raw_entry in _parse_document(body, base_url, content_type):
-        if entry := _build_entry(raw_entry, now):
+    for raw_entry in document.entries:
+        if entry := _build_entry(raw_entry, site_url=document.feed.get("link", ""), now=now):
             entries_by_id.setdefault(entry.id, entry)
     return list(entries_by_id.values())
 
 
-def _parse_document(
-    body: bytes, base_url: str, content_type: str
-) -> list[feedparser.FeedParserDict]:
+def _parse_document(body: bytes, base_url: str, content_type: str) -> feedparser.FeedParserDict:
     # The limits are checked on decoded text, so that no encoding can hide a match.
     body = convert_to_utf8({"content-type": content_type} if content_type else {}, body, {})
     if EXPANDING_ENTITY.search(body):
@@ -57,7 +59,7 @@ def _parse_document(
     try:
         # Given bytes that spell a path or a URL, feedparser would open it.
         document = feedparser.parse(
-            io.BytesIO(body),
+            io.BytesIO(NUMERIC_REFERENCE.sub(_drop_invalid_reference, body)),
             response_headers={"content-type": "application/xml", "content-location": base_url},
             resolve_relative_uris=False,
             sanitize_html=False,
@@ -68,18 +70,26 @@ def _parse_document(
         raise FeedError("document is not an RSS or Atom feed")
     if document.bozo and not document.entries:
         raise FeedError(f"document is malformed: {document.bozo_exception}")
-    return list(document.entries)
+    return document
 
 
-def _build_entry(raw_entry: feedparser.FeedParserDict, now: datetime) -> FeedEntry | None:
-    url = raw_entry.get("link", "").strip()
+def _drop_invalid_reference(match: re.Match[bytes]) -> bytes:
+    """Drop a reference to no character, such as half an emoji, on which feedparser raises."""
+    code_point = int(match[1], 16) if match[1] else int(match[2])
+    return b"" if code_point in SURROGATES or code_point > sys.maxunicode else match[0]
+
+
+def _build_entry(
+    raw_entry: feedparser.FeedParserDict, *, site_url: str, now: datetime
+) -> FeedEntry | None:
+    url = resolve_http_url(raw_entry.get("link", "").strip(), base_url=site_url)
     body = raw_entry.get("summary_detail") or {}
     if not body.get("value") and raw_entry.get("content"):
         body = raw_entry["content"][0]
     # RSS allows an item with a description and no title.
     heading = raw_entry.get("title_detail", {}) if raw_entry.get("title") else body
     title = sanitize_title(heading.get("value", ""), is_html=_is_html(heading))
-    if not title or not is_http_url(url):
+    if not title or not url:
         return None
     published_at = parse_date(raw_entry.get("published") or raw_entry.get("updated", ""))
     return FeedEntry(

@@ -47,6 +47,7 @@ class IngestionTransaction:
             if entry.published_at >= self.now - NEWS_RETENTION
         ]
         source_entries.sort(key=lambda pair: pair[1].published_at)
+        lock_news(self.session)
         items_by_id = self._load_items([entry.id for _, entry in source_entries])
 
         batch = StoredBatch()
@@ -86,14 +87,13 @@ class IngestionTransaction:
 
 @contextmanager
 def begin_ingestion(database: Database, *, now: datetime) -> Iterator[IngestionTransaction]:
-    """Open a write transaction that excludes every other writer of news, in any process."""
+    """Open a write transaction that has exclusive use of this process's story index."""
     with _story_assigner_lock:
         story_assigner = _get_story_assigner(database)
         # Loading the index after a restart takes seconds, so it precedes the write lock.
         with database.begin_read() as session:
             story_assigner.synchronize_index(session, now=now)
         with database.begin_write() as session:
-            lock_news(session)
             yield IngestionTransaction(session, story_assigner, now)
 
 

@@ -2,10 +2,11 @@
 
 import hashlib
 import re
-from urllib.parse import parse_qsl, quote, unquote, urlencode, urlsplit
+from urllib.parse import parse_qsl, quote, unquote, urlencode, urljoin, urlsplit
 
 MAX_URL_LENGTH = 2048
 ITEM_ID_LENGTH = 20
+CONTROL_CHARACTER = re.compile(r"[\x00-\x1f\x7f]")
 
 # Each alternative matches the start of "name=value". A generic name such as "source" can select
 # content, so it counts as tracking only when its value names a feed.
@@ -18,14 +19,16 @@ TRACKING_PARAMETER = re.compile(
 )
 
 
-def is_http_url(url: str) -> bool:
-    if len(url) > MAX_URL_LENGTH or not url.isprintable():
-        return False
+def resolve_http_url(link: str, *, base_url: str) -> str | None:
+    """Return link as an absolute http(s) URL, or None if it cannot be one."""
+    if not link or len(link) > MAX_URL_LENGTH or CONTROL_CHARACTER.search(link):
+        return None
     try:
+        url = urljoin(base_url, link) if link.startswith("/") else link
         parts = urlsplit(url)
     except ValueError:
-        return False
-    return parts.scheme in {"http", "https"} and bool(parts.hostname)
+        return None
+    return url if parts.scheme in {"http", "https"} and parts.hostname else None
 
 
 def canonicalize_url(url: str) -> str:

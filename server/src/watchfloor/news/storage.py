@@ -25,12 +25,14 @@ def insert_items(session: Session, items: Sequence[NewsItemRecord]) -> None:
     """Assign each item's sort_key and ingestion_number, in the given order, and insert it."""
     lock_news(session)
     last_number = find_last_ingestion_number(session)
-    next_sort_keys: dict[int, int] = {}
+    next_sort_keys = _find_next_sort_keys(
+        session, {compute_min_sort_key(item.published_at) for item in items}
+    )
     for ingestion_number, item in enumerate(items, start=last_number + 1):
         min_key = compute_min_sort_key(item.published_at)
-        item.sort_key = next_sort_keys.get(min_key) or _find_next_sort_key(session, min_key)
+        item.sort_key = next_sort_keys[min_key]
         item.ingestion_number = ingestion_number
-        next_sort_keys[min_key] = item.sort_key + 1
+        next_sort_keys[min_key] += 1
     session.add_all(items)
     session.flush()
     mark_resource_changed(session, Resource.NEWS)
@@ -58,10 +60,12 @@ def find_last_ingestion_number(session: Session) -> int:
     return session.scalar(select(func.max(NewsItemRecord.ingestion_number))) or 0
 
 
-def _find_next_sort_key(session: Session, min_key: int) -> int:
-    last_key = session.scalar(
-        select(func.max(NewsItemRecord.sort_key)).where(
-            NewsItemRecord.sort_key.between(min_key, min_key + SORT_KEYS_PER_SECOND - 1)
-        )
-    )
-    return min_key if last_key is None else last_key + 1
+def _find_next_sort_keys(session: Session, min_keys: set[int]) -> dict[int, int]:
+    """Map the smallest key of each second to the first unused key of that second."""
+    next_sort_keys = {min_key: min_key for min_key in min_keys}
+    sort_key = NewsItemRecord.sort_key
+    for min_key in session.scalars(select(sort_key).where(sort_key.in_(min_keys))).all():
+        is_same_second = sort_key.between(min_key, min_key + SORT_KEYS_PER_SECOND - 1)
+        last_key = session.scalars(select(func.max(sort_key)).where(is_same_second)).one()
+        next_sort_keys[min_key] = last_key + 1
+    return next_sort_keys
