@@ -148,6 +148,18 @@ def test_commentary_word_does_not_hide_a_new_mass_killing():
     assert get_threat("Shelling kills 60, two years after truce") == "critical"
 
 
+@pytest.mark.parametrize(
+    ("title", "expected"),
+    [
+        ("Fire in India kills 3", "low"),
+        ("Flooding in Thailand kills 33", "high"),
+        ("Pakistan struck by earthquake, 30 dead", "high"),
+    ],
+)
+def test_country_of_a_disaster_is_not_an_attacker(title, expected):
+    assert get_threat(title) == expected
+
+
 def test_background_ends_with_its_clause():
     assert get_threat("Envoy urges calm as drone attack closes port") == "high"
 
