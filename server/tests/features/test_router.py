@@ -45,3 +45,9 @@ def test_bundle_is_uncompressed_when_the_client_does_not_accept_gzip(client):
     response = client.get("/features", headers={"Accept-Encoding": "identity"})
 
     assert "Content-Encoding" not in response.headers
+
+
+def test_pro_install_with_the_bundled_version_gets_all_nine_layers(pro_client):
+    response = pro_client.get("/features", headers=build_bundled_version_headers())
+
+    assert len(list_layers(response)) == 9

@@ -9,7 +9,7 @@ _FORCES = (
     r"troops|soldiers|marines|paratroopers|special forces|brigades?|battalions?|battlegroups?"
     r"|warships?|destroyers?|frigates?|submarines?|(?:naval|navy) (?:ships?|vessels?|task force)"
     r"|aircraft carriers?|strike group|(?:us|navy) carrier|fighter jets|warplanes|bombers|f \d\ds?"
-    r"|tanks|artillery|missile (?:systems?|batter(?:y|ies))|air defen[cs]es?"
+    r"|^carrier|tanks|artillery|missile (?:systems?|batter(?:y|ies))|air defen[cs]es?"
 )
 _SENDING_VERBS = r"(?:re)?deploy(?:s|ed|ing)?|sends?|sent|sending|dispatch(?:es|ed)?|moves|masses"
 _MOVING_VERBS = (
