@@ -1,0 +1,26 @@
+import { countries, getEmojiFlag, type TCountryCode } from 'countries-list';
+
+import { matchesSearch } from './text';
+
+function isCountryCode(code: string): code is TCountryCode {
+  return code in countries;
+}
+
+/** Returns the English name for an ISO 3166-1 alpha-2 `code`, or `code` if it is unknown. */
+export function getCountryName(code: string): string {
+  return isCountryCode(code) ? countries[code].name : code;
+}
+
+export function getCountryFlag(code: string): string {
+  return isCountryCode(code) ? getEmojiFlag(code) : '';
+}
+
+/** Returns the codes of the countries whose name or alias matches `query`, shortest name first. */
+export function searchCountries(query: string): string[] {
+  return Object.entries(countries)
+    .filter(([, { name, alias = [] }]) =>
+      [name, ...alias].some((text) => matchesSearch(text, query)),
+    )
+    .sort(([, first], [, second]) => first.name.length - second.name.length)
+    .map(([code]) => code);
+}
