@@ -1,0 +1,25 @@
+import type { Database } from '@/database/database';
+import type { MapPrimitives } from '@/device/mapPrimitives.types';
+import type { Network } from '@/device/network.types';
+import type { Sharing } from '@/device/sharing.types';
+import type { AppWebView } from '@/device/webView.types';
+import { createRequiredContext } from '@/utils/createRequiredContext';
+
+export interface SecureStore {
+  getItemAsync(key: string): Promise<string | null>;
+  setItemAsync(key: string, value: string): Promise<void>;
+}
+
+/** Everything that the app needs from the device. An entry point builds it. */
+export interface AppDependencies {
+  apiUrl: string;
+  network: Network;
+  openDatabase(name: string): Promise<Database>;
+  secureStore: SecureStore;
+  sharing: Sharing;
+  mapPrimitives: MapPrimitives;
+  WebView: AppWebView;
+}
+
+export const [DependenciesContext, useDependencies] =
+  createRequiredContext<AppDependencies>('DependenciesContext');

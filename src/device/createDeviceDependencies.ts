@@ -1,0 +1,21 @@
+import * as secureStore from 'expo-secure-store';
+import { openDatabaseAsync } from 'expo-sqlite';
+
+import type { AppDependencies } from '@/dependencies';
+
+import { DeviceWebView } from './DeviceWebView';
+import { deviceMapPrimitives } from './mapPrimitives';
+import { createDeviceNetwork } from './network';
+import { deviceSharing } from './sharing';
+
+export function createDeviceDependencies(apiUrl: string): AppDependencies {
+  return {
+    apiUrl,
+    network: createDeviceNetwork(),
+    openDatabase: openDatabaseAsync,
+    secureStore,
+    sharing: deviceSharing,
+    mapPrimitives: deviceMapPrimitives,
+    WebView: DeviceWebView,
+  };
+}

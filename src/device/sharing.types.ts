@@ -1,0 +1,4 @@
+export interface Sharing {
+  /** Opens the system share sheet with plain text. */
+  shareText(text: string): Promise<void>;
+}

@@ -1,0 +1,15 @@
+import type { QueryClient } from '@tanstack/react-query';
+
+import type { ApiClient } from '@/api/client';
+import type { Database } from '@/database/database';
+import { createRequiredContext } from '@/utils/createRequiredContext';
+
+/** What start-up builds from the `AppDependencies`. */
+export interface AppServices {
+  installId: string;
+  api: ApiClient;
+  queryClient: QueryClient;
+  userDatabase: Database;
+}
+
+export const [ServicesContext, useServices] = createRequiredContext<AppServices>('ServicesContext');
