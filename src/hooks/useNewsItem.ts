@@ -1,0 +1,44 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
+
+import { fetchNewsItem } from '@/api/news';
+import type { NewsItem } from '@/api/types';
+import { useServices } from '@/services/appServices';
+
+import { useCachedNews } from './useCachedNews';
+import { useSavedItems } from './useSavedItems';
+
+function getNewsItemKey(newsId: string): string[] {
+  return ['news', 'item', newsId];
+}
+
+interface NewsItemResult {
+  item: NewsItem | undefined;
+  error: Error | null;
+  refetch: () => void;
+}
+
+/** The server's copy of an item or, until that loads, any copy on the phone. */
+export function useNewsItem(newsId: string): NewsItemResult {
+  const { api } = useServices();
+  const { data, error, refetch } = useQuery({
+    queryKey: getNewsItemKey(newsId),
+    queryFn: () => fetchNewsItem(api, newsId),
+  });
+  const cachedItem = useCachedNews()?.find((item) => item.id === newsId);
+  const savedItem = useSavedItems().data?.find((item) => item.refId === newsId);
+  const snapshot = savedItem?.kind === 'news' ? savedItem.snapshot : undefined;
+
+  return { item: data ?? cachedItem ?? snapshot, error, refetch };
+}
+
+/** Returns a function that opens the article screen, which shows `item` without a request. */
+export function useOpenArticle(): (item: NewsItem) => void {
+  const navigation = useNavigation();
+  const { queryClient } = useServices();
+
+  return (item) => {
+    queryClient.setQueryData(getNewsItemKey(item.id), item);
+    navigation.dispatch(StackActions.push('Article', { newsId: item.id }));
+  };
+}
