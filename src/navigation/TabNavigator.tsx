@@ -1,0 +1,19 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+
+import { FeedScreen } from '@/screens/feed/FeedScreen';
+
+import { FloatingTabBar } from './FloatingTabBar';
+import type { TabParamList } from './types';
+
+const Tabs = createBottomTabNavigator<TabParamList>();
+
+export function TabNavigator() {
+  return (
+    <Tabs.Navigator
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <FloatingTabBar {...props} />}
+    >
+      <Tabs.Screen name="Feed" component={FeedScreen} />
+    </Tabs.Navigator>
+  );
+}

@@ -1,0 +1,25 @@
+import type { LinkingOptions } from '@react-navigation/native';
+
+import type { RootStackParamList } from './types';
+
+export const linking: LinkingOptions<RootStackParamList> = {
+  prefixes: ['watchfloor://'],
+  config: {
+    // The tabs stay under a linked screen, so Back always leads somewhere.
+    initialRouteName: 'Tabs',
+    screens: {
+      Tabs: {
+        screens: {
+          Map: 'map',
+          Feed: 'feed',
+          Tension: 'tension',
+          Broadcast: 'broadcast',
+          Saved: 'saved',
+        },
+      },
+      Article: 'news/:newsId',
+      Browser: 'news/:newsId/source',
+      Watchlist: 'watchlist',
+    },
+  },
+};

@@ -1,0 +1,90 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Linking, View } from 'react-native';
+
+import type { NewsItem } from '@/api/types';
+import { EmptyState } from '@/components/EmptyState';
+import { IconButton } from '@/components/IconButton';
+import { Screen } from '@/components/Screen';
+import { ScreenScrollView } from '@/components/ScreenScrollView';
+import { Skeleton } from '@/components/Skeleton';
+import { StackHeader } from '@/components/StackHeader';
+import { useDependencies } from '@/dependencies';
+import { useNewsItem } from '@/hooks/useNewsItem';
+import type { RootScreenProps } from '@/navigation/types';
+import { createStyleHook } from '@/theme';
+import { showNotice } from '@/utils/notices';
+
+import { ArticlePlaceholder } from './ArticlePlaceholder';
+
+function SourcePage({ url }: { url: string }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { WebView } = useDependencies();
+  const [isLoading, setIsLoading] = useState(true);
+  const [hasFailed, setHasFailed] = useState(false);
+
+  function retryLoad(): void {
+    setIsLoading(true);
+    setHasFailed(false);
+  }
+
+  if (hasFailed) {
+    return (
+      <ScreenScrollView>
+        <EmptyState
+          icon="globe-outline"
+          title={t('article.browser.failedTitle')}
+          message={t('article.browser.failedMessage')}
+          action={{ label: t('common.retry'), onPress: retryLoad }}
+        />
+      </ScreenScrollView>
+    );
+  }
+
+  // A news page is readable long before its load event, so the indicator does not cover it.
+  return (
+    <View style={styles.page}>
+      <WebView
+        accessibilityLabel={t('article.browser.page')}
+        source={{ uri: url }}
+        allowsBackForwardNavigationGestures
+        allowsInlineMediaPlayback
+        onLoad={() => setIsLoading(false)}
+        onError={() => setHasFailed(true)}
+      />
+      {isLoading && <Skeleton style={styles.loadingBar} />}
+    </View>
+  );
+}
+
+function Browser({ item }: { item: NewsItem }) {
+  const { t } = useTranslation();
+
+  function openExternally(): void {
+    Linking.openURL(item.url).catch(() => showNotice('danger', t('article.browser.openFailed')));
+  }
+
+  return (
+    <Screen>
+      <StackHeader title={item.source} subtitle={new URL(item.url).hostname}>
+        <IconButton
+          icon="compass-outline"
+          accessibilityLabel={t('article.browser.openExternally')}
+          onPress={openExternally}
+        />
+      </StackHeader>
+      <SourcePage url={item.url} />
+    </Screen>
+  );
+}
+
+export function BrowserScreen({ route }: RootScreenProps<'Browser'>) {
+  const { item, error, refetch } = useNewsItem(route.params.newsId);
+  return item ? <Browser item={item} /> : <ArticlePlaceholder error={error} onRetry={refetch} />;
+}
+
+const useStyles = createStyleHook((colors) => ({
+  page: { flex: 1 },
+  loadingBar: { position: 'absolute', left: 0, right: 0, height: 3, backgroundColor: colors.link },
+}));

@@ -1,0 +1,36 @@
+import { hashKey } from '@tanstack/react-query';
+import { useState } from 'react';
+
+import { Screen } from '@/components/Screen';
+import { useFeedFilterStore } from '@/stores/feedFilterStore';
+import { countWatchlistEntries, useWatchlistStore } from '@/stores/watchlistStore';
+
+import { EmptyWatchlist } from './EmptyWatchlist';
+import { FeedChips } from './FeedChips';
+import { FeedHeader } from './FeedHeader';
+import { FeedList } from './FeedList';
+import { FilterSheet } from './FilterSheet';
+import { useLastVisit } from './useLastVisit';
+import { useNewsFilter } from './useNewsFilter';
+
+export function FeedScreen() {
+  const filter = useNewsFilter();
+  const lastVisitAt = useLastVisit();
+  const isWatchlistOnly = useFeedFilterStore((state) => state.isWatchlistOnly);
+  const watchlistEntryCount = useWatchlistStore(countWatchlistEntries);
+  const [isFilterSheetOpen, setIsFilterSheetOpen] = useState(false);
+
+  return (
+    <Screen>
+      <FeedHeader onOpenFilters={() => setIsFilterSheetOpen(true)} />
+      <FeedChips />
+      {isWatchlistOnly && watchlistEntryCount === 0 ? (
+        <EmptyWatchlist />
+      ) : (
+        // The key starts each filter's list at the top.
+        <FeedList key={hashKey([filter])} filter={filter} lastVisitAt={lastVisitAt} />
+      )}
+      <FilterSheet isOpen={isFilterSheetOpen} onClose={() => setIsFilterSheetOpen(false)} />
+    </Screen>
+  );
+}

@@ -1,0 +1,19 @@
+import { t } from 'i18next';
+
+import type { Database } from '@/database/database';
+import { persistStore } from '@/database/storePersistence';
+import { usePreferencesStore } from '@/stores/preferencesStore';
+import { useReadingStore } from '@/stores/readingStore';
+import { useWatchlistStore } from '@/stores/watchlistStore';
+import { showNotice } from '@/utils/notices';
+
+/** Restores every store that outlives a restart. A name is a database key: do not change it. */
+export async function restoreStores(database: Database): Promise<void> {
+  const options = { database, onWriteError: () => showNotice('danger', t('common.saveFailed')) };
+
+  await Promise.all([
+    persistStore({ ...options, name: 'preferences', store: usePreferencesStore }),
+    persistStore({ ...options, name: 'reading', store: useReadingStore }),
+    persistStore({ ...options, name: 'watchlist', store: useWatchlistStore }),
+  ]);
+}
