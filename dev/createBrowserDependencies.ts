@@ -1,0 +1,22 @@
+import { openDatabaseAsync } from 'expo-sqlite';
+
+import type { AppDependencies } from '@/dependencies';
+
+import { browserNetwork } from './fakes/browserNetwork';
+import { browserSecureStore } from './fakes/browserSecureStore';
+import { browserSharing } from './fakes/browserSharing';
+import { IframeWebView } from './fakes/IframeWebView';
+import { leafletMapPrimitives } from './fakes/map';
+import { API_URL } from './preview/serverUrls';
+
+export function createBrowserDependencies(): AppDependencies {
+  return {
+    apiUrl: API_URL,
+    network: browserNetwork,
+    openDatabase: openDatabaseAsync,
+    secureStore: browserSecureStore,
+    sharing: browserSharing,
+    mapPrimitives: leafletMapPrimitives,
+    WebView: IframeWebView,
+  };
+}

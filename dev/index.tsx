@@ -1,0 +1,27 @@
+import '@expo/metro-runtime';
+import './preview/preview.css';
+
+import { registerRootComponent } from 'expo';
+
+import { App } from '@/App';
+import { setAppearance } from '@/stores/preferencesStore';
+
+import { createBrowserDependencies } from './createBrowserDependencies';
+import { PreviewFrame } from './preview/PreviewFrame';
+import { reinstallApp, REINSTALL_PATH } from './preview/reinstallApp';
+import { createScenarioSetting } from './scenario/scenarioSetting';
+
+const MIN_FRAME_WINDOW_WIDTH = 900;
+
+// The screenshot run sets this. A choice made in Settings overrides it.
+const initialAppearanceSetting = createScenarioSetting('initialAppearance', ['dark', 'light']);
+
+if (location.pathname === REINSTALL_PATH) {
+  void reinstallApp();
+} else if (window.innerWidth >= MIN_FRAME_WINDOW_WIDTH) {
+  registerRootComponent(PreviewFrame);
+} else {
+  setAppearance(initialAppearanceSetting.getValue());
+  const dependencies = createBrowserDependencies();
+  registerRootComponent(() => <App dependencies={dependencies} />);
+}

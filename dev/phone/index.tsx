@@ -1,0 +1,17 @@
+import { registerRootComponent } from 'expo';
+import Constants from 'expo-constants';
+
+import { App } from '@/App';
+import type { AppDependencies } from '@/dependencies';
+import { createDeviceDependencies } from '@/device/createDeviceDependencies';
+
+import { getDevPorts } from '../ports';
+
+const metroUrl = new URL(`http://${Constants.expoConfig?.hostUri}`);
+const ports = getDevPorts(Number(metroUrl.port));
+
+const dependencies: AppDependencies = {
+  ...createDeviceDependencies(`http://${metroUrl.hostname}:${ports.api}`),
+};
+
+registerRootComponent(() => <App dependencies={dependencies} />);

@@ -1,0 +1,20 @@
+import { connectionSetting } from '../fakes/browserNetwork';
+import { NewsScenarios } from './NewsScenarios';
+import { SettingSelect } from './SettingSelect';
+
+export function ScenarioPanel({ onReinstall }: { onReinstall: () => void }) {
+  return (
+    <aside className="scenario-panel">
+      <h1>Scenarios</h1>
+      <p>These controls drive the development fakes. They are not part of the app.</p>
+      <NewsScenarios />
+      <fieldset>
+        <legend>Phone</legend>
+        <SettingSelect label="Connection" setting={connectionSetting} />
+        <div>
+          <button onClick={onReinstall}>Reinstall the app</button>
+        </div>
+      </fieldset>
+    </aside>
+  );
+}
