@@ -109,6 +109,7 @@ def test_unusable_items_are_skipped():
     body = build_rss(
         build_item(link="javascript:alert(1)"),
         build_item(link=None),
+        build_item(link=None, guid="12345"),
         build_item(title=" ", link="https://wire.example/b"),
         build_item("Usable"),
     )

@@ -41,15 +41,17 @@ def parse_feed(
 
     A missing, unreadable or future date becomes now.
     """
-    document = _parse_document(body, base_url, content_type)
+    document = _parse_document(body, content_type)
+    # A feed is often served from another host than its articles, so its site link comes first.
+    site_url = resolve_http_url(document.feed.get("link", ""), base_url=base_url) or base_url
     entries_by_id: dict[str, FeedEntry] = {}
     for raw_entry in document.entries:
-        if entry := _build_entry(raw_entry, site_url=document.feed.get("link", ""), now=now):
+        if entry := _build_entry(raw_entry, site_url=site_url, now=now):
             entries_by_id.setdefault(entry.id, entry)
     return list(entries_by_id.values())
 
 
-def _parse_document(body: bytes, base_url: str, content_type: str) -> feedparser.FeedParserDict:
+def _parse_document(body: bytes, content_type: str) -> feedparser.FeedParserDict:
     # The limits are checked on decoded text, so that no encoding can hide a match.
     body = convert_to_utf8({"content-type": content_type} if content_type else {}, body, {})
     if EXPANDING_ENTITY.search(body):
@@ -60,7 +62,7 @@ def _parse_document(body: bytes, base_url: str, content_type: str) -> feedparser
         # Given bytes that spell a path or a URL, feedparser would open it.
         document = feedparser.parse(
             io.BytesIO(NUMERIC_REFERENCE.sub(_drop_invalid_reference, body)),
-            response_headers={"content-type": "application/xml", "content-location": base_url},
+            response_headers={"content-type": "application/xml"},
             resolve_relative_uris=False,
             sanitize_html=False,
         )
@@ -82,7 +84,10 @@ def _drop_invalid_reference(match: re.Match[bytes]) -> bytes:
 def _build_entry(
     raw_entry: feedparser.FeedParserDict, *, site_url: str, now: datetime
 ) -> FeedEntry | None:
-    url = resolve_http_url(raw_entry.get("link", "").strip(), base_url=site_url)
+    link = raw_entry.get("link", "").strip()
+    # feedparser substitutes the guid for a missing link, and an opaque guid is not a path.
+    is_opaque_guid = link == raw_entry.get("id") and not link.startswith("/")
+    url = resolve_http_url(link, base_url="" if is_opaque_guid else site_url)
     body = raw_entry.get("summary_detail") or {}
     if not body.get("value") and raw_entry.get("content"):
         body = raw_entry["content"][0]

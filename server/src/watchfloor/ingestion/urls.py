@@ -24,7 +24,7 @@ def resolve_http_url(link: str, *, base_url: str) -> str | None:
     if not link or len(link) > MAX_URL_LENGTH or CONTROL_CHARACTER.search(link):
         return None
     try:
-        url = urljoin(base_url, link) if link.startswith("/") else link
+        url = link if urlsplit(link).scheme else urljoin(base_url, link)
         parts = urlsplit(url)
     except ValueError:
         return None
