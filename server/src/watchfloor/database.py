@@ -115,7 +115,10 @@ def _create_sqlite_engine(url: str, *, begin_statement: str) -> Engine:
     engine = create_engine(
         url, connect_args={"timeout": SQLITE_BUSY_TIMEOUT_SECONDS}, hide_parameters=True
     )
-    Path(engine.url.database or "").parent.mkdir(parents=True, exist_ok=True)
+
+    @event.listens_for(engine, "do_connect")
+    def create_directory(*_arguments: object) -> None:
+        Path(engine.url.database or "").parent.mkdir(parents=True, exist_ok=True)
 
     @event.listens_for(engine, "connect")
     def configure_connection(connection: sqlite3.Connection, _record: object) -> None:

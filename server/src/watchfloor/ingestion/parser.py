@@ -52,6 +52,8 @@ def parse_feed(
 
 
 def _parse_document(body: bytes, content_type: str) -> feedparser.FeedParserDict:
+    if not body.strip():
+        raise FeedError("document is empty, so it is not an RSS or Atom feed")
     # The limits are checked on decoded text, so that no encoding can hide a match.
     body = convert_to_utf8({"content-type": content_type} if content_type else {}, body, {})
     if EXPANDING_ENTITY.search(body):

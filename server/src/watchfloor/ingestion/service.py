@@ -94,7 +94,9 @@ def _ingest_document(context: Context, claimed_source: SourceRecord, document: D
         if document.has_moved_permanently:
             source.redirect_url = document.url
         _record_success(context, source, document)
-    if batch.updated_items or any(map(is_scored_item, batch.added_items)):
+    affects_scores = batch.updated_items or any(map(is_scored_item, batch.added_items))
+    # All sources have their first fetch together, so the periodic refresh scores those once.
+    if affects_scores and not is_first_fetch:
         context.enqueue_task(refresh_tension)
     logger.info(
         "source_polled",
