@@ -1,7 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 
-import { SCENARIO_KEY_PREFIX } from '../../dev/scenario/scenarioSetting';
 import { expect, test } from './fixtures';
+import { SCENARIO_KEY_PREFIX } from '../../dev/scenario/scenarioSetting';
 
 export function getButton(scope: Page | Locator, name: string | RegExp) {
   return scope.getByRole('button', { name, exact: true });

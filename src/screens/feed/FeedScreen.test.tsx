@@ -59,6 +59,16 @@ test('pulling down loads new items', async () => {
   expect(await screen.findByText('Port closed')).toBeOnTheScreen();
 });
 
+test('the feed refreshes after five minutes', async () => {
+  const app = await launchFeed(buildNewsPage([]));
+  await screen.findByText('No news yet');
+  app.server.setResponse('GET /news', buildNewsPage([buildNewsItem({ title: 'Port closed' })]));
+
+  await act(() => jest.advanceTimersByTimeAsync(5 * 60_000));
+
+  expect(await screen.findByText('Port closed')).toBeOnTheScreen();
+});
+
 test('the end of the list loads the next page', async () => {
   const firstPage = buildNewsPage([buildNewsItem({ title: 'Newer' })], 'page-2');
   const secondPage = buildNewsPage([buildNewsItem({ title: 'Older' })]);
