@@ -1,7 +1,7 @@
 import { useRef } from 'react';
 
-import { ScenarioPanel } from '../scenario/ScenarioPanel';
 import { REINSTALL_PATH } from './reinstallApp';
+import { ScenarioPanel } from '../scenario/ScenarioPanel';
 
 /** The app runs in an iframe, so that its window has a phone's dimensions. */
 export function PreviewFrame() {

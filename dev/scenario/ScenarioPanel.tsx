@@ -1,6 +1,6 @@
-import { connectionSetting } from '../fakes/browserNetwork';
 import { NewsScenarios } from './NewsScenarios';
 import { SettingSelect } from './SettingSelect';
+import { connectionSetting } from '../fakes/browserNetwork';
 
 export function ScenarioPanel({ onReinstall }: { onReinstall: () => void }) {
   return (
