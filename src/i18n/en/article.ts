@@ -6,7 +6,7 @@ export const article = {
   ratedFor_other: 'Rated {{threat}} for the words',
   ratedLow: 'Rated Low: no threat keyword matched.',
   showOnMap: 'Show on map',
-  countryLevel: 'country-level location',
+  countryLevel: 'country-level',
   alsoReportedBy: 'Also reported by',
   showAll: 'All {{count}}',
   showFewer: 'Fewer',

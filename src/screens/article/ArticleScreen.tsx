@@ -17,6 +17,7 @@ import { ArticleActions } from './ArticleActions';
 import { ArticlePlaceholder } from './ArticlePlaceholder';
 import { ArticleText } from './ArticleText';
 import { FollowCountries } from './FollowCountries';
+import { LocationCard } from './LocationCard';
 import { OtherReports } from './OtherReports';
 import { RatingCallout } from './RatingCallout';
 import { useStoryItems } from './useStoryItems';
@@ -41,6 +42,7 @@ function Article({ item }: { item: NewsItem }) {
       </StackHeader>
       <ScreenScrollView>
         <ArticleText item={item} isFirstReport={item.id === firstReportId} />
+        {item.location && <LocationCard item={item} location={item.location} />}
         <RatingCallout item={item} />
         {item.ownership === 'state' && (
           <Callout icon="business-outline">
