@@ -7,6 +7,7 @@ import { browserSecureStore } from './fakes/browserSecureStore';
 import { browserSharing } from './fakes/browserSharing';
 import { IframeWebView } from './fakes/IframeWebView';
 import { leafletMapPrimitives } from './fakes/map';
+import { browserStore } from './fakes/store/browserStore';
 import { API_URL } from './preview/serverUrls';
 
 export function createBrowserDependencies(): AppDependencies {
@@ -16,6 +17,7 @@ export function createBrowserDependencies(): AppDependencies {
     openDatabase: openDatabaseAsync,
     secureStore: browserSecureStore,
     sharing: browserSharing,
+    storeBilling: browserStore,
     mapPrimitives: leafletMapPrimitives,
     WebView: IframeWebView,
   };

@@ -5,6 +5,8 @@ import type { Sharing } from '@/device/sharing.types';
 import type { AppWebView } from '@/device/webView.types';
 import { createRequiredContext } from '@/utils/createRequiredContext';
 
+import type { StoreBilling } from '../modules/store-billing';
+
 export interface SecureStore {
   getItemAsync(key: string): Promise<string | null>;
   setItemAsync(key: string, value: string): Promise<void>;
@@ -17,6 +19,7 @@ export interface AppDependencies {
   openDatabase(name: string): Promise<Database>;
   secureStore: SecureStore;
   sharing: Sharing;
+  storeBilling: StoreBilling;
   mapPrimitives: MapPrimitives;
   WebView: AppWebView;
 }

@@ -1,5 +1,6 @@
 import { NewsScenarios } from './NewsScenarios';
 import { SettingSelect } from './SettingSelect';
+import { StoreScenarios } from './StoreScenarios';
 import { connectionSetting } from '../fakes/browserNetwork';
 
 export function ScenarioPanel({ onReinstall }: { onReinstall: () => void }) {
@@ -8,6 +9,7 @@ export function ScenarioPanel({ onReinstall }: { onReinstall: () => void }) {
       <h1>Scenarios</h1>
       <p>These controls drive the development fakes. They are not part of the app.</p>
       <NewsScenarios />
+      <StoreScenarios />
       <fieldset>
         <legend>Phone</legend>
         <SettingSelect label="Connection" setting={connectionSetting} />

@@ -7,11 +7,12 @@ import type { AppDependencies } from '@/dependencies';
 import { DeviceWebView } from '@/device/DeviceWebView';
 import { deviceMapPrimitives } from '@/device/mapPrimitives';
 
+import { createTestStore, revokePro } from './billingFixtures';
 import { FakeServer } from './FakeServer';
 import { openTestDatabase } from './openTestDatabase';
 import { resetStores } from './resettableZustand';
 
-function createTestDependencies(server: FakeServer): AppDependencies {
+function createTestDependencies(server: FakeServer): Omit<AppDependencies, 'storeBilling'> {
   const databases: Record<string, Promise<Database>> = {};
   const secrets = new Map<string, string>();
 
@@ -32,7 +33,9 @@ function createTestDependencies(server: FakeServer): AppDependencies {
 /** One install of the whole app. Its databases and secure store outlive each launch. */
 export function createTestApp(overrides: Partial<AppDependencies> = {}) {
   const server = new FakeServer();
-  const dependencies = { ...createTestDependencies(server), ...overrides };
+  revokePro({ server });
+  const store = createTestStore();
+  const dependencies = { ...createTestDependencies(server), storeBilling: store, ...overrides };
   let unmountApp: (() => void) | undefined;
 
   /** Starts the app from a deep link to `path`. A second call is a cold restart. */
@@ -44,7 +47,7 @@ export function createTestApp(overrides: Partial<AppDependencies> = {}) {
     await screen.findAllByRole(/button|tab/);
   }
 
-  return { server, dependencies, launchAt };
+  return { server, store, dependencies, launchAt };
 }
 
 export type TestApp = ReturnType<typeof createTestApp>;

@@ -7,6 +7,7 @@ import { DeviceWebView } from './DeviceWebView';
 import { deviceMapPrimitives } from './mapPrimitives';
 import { createDeviceNetwork } from './network';
 import { deviceSharing } from './sharing';
+import { requireStoreBilling } from '../../modules/store-billing';
 
 export function createDeviceDependencies(apiUrl: string): AppDependencies {
   return {
@@ -15,6 +16,7 @@ export function createDeviceDependencies(apiUrl: string): AppDependencies {
     openDatabase: openDatabaseAsync,
     secureStore,
     sharing: deviceSharing,
+    storeBilling: requireStoreBilling(),
     mapPrimitives: deviceMapPrimitives,
     WebView: DeviceWebView,
   };

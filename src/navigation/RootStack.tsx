@@ -3,6 +3,11 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { ArticleScreen } from '@/screens/article/ArticleScreen';
 import { BrowserScreen } from '@/screens/article/BrowserScreen';
+import { PaywallScreen } from '@/screens/paywall/PaywallScreen';
+import { DataSourcesScreen } from '@/screens/settings/DataSourcesScreen';
+import { LegalScreen } from '@/screens/settings/LegalScreen';
+import { RatingsScreen } from '@/screens/settings/RatingsScreen';
+import { SettingsScreen } from '@/screens/settings/SettingsScreen';
 import { WatchlistScreen } from '@/screens/watchlist/WatchlistScreen';
 
 import { TabNavigator } from './TabNavigator';
@@ -20,6 +25,12 @@ export function RootStack() {
       <Stack.Screen name="Article" component={ArticleScreen} />
       <Stack.Screen name="Browser" component={BrowserScreen} />
       <Stack.Screen name="Watchlist" component={WatchlistScreen} />
+      <Stack.Screen name="Paywall" component={PaywallScreen} />
+      <Stack.Screen name="Settings" component={SettingsScreen} />
+      <Stack.Screen name="DataSources" component={DataSourcesScreen} />
+      <Stack.Screen name="Ratings" component={RatingsScreen} />
+      <Stack.Screen name="Privacy" component={LegalScreen} />
+      <Stack.Screen name="Terms" component={LegalScreen} />
     </Stack.Navigator>
   );
 }

@@ -20,6 +20,12 @@ export const linking: LinkingOptions<RootStackParamList> = {
       Article: 'news/:newsId',
       Browser: 'news/:newsId/source',
       Watchlist: 'watchlist',
+      Paywall: 'pro',
+      Settings: 'settings',
+      DataSources: 'settings/sources',
+      Ratings: 'settings/ratings',
+      Privacy: 'privacy',
+      Terms: 'terms',
     },
   },
 };

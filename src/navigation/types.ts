@@ -16,6 +16,12 @@ export type RootStackParamList = {
   Article: { newsId: string };
   Browser: { newsId: string };
   Watchlist: undefined;
+  Paywall: undefined;
+  Settings: undefined;
+  DataSources: undefined;
+  Ratings: undefined;
+  Privacy: undefined;
+  Terms: undefined;
 };
 
 export type RootScreenProps<Name extends keyof RootStackParamList> = StackScreenProps<

@@ -4,10 +4,13 @@ import type { ApiClient } from '@/api/client';
 import type { Database } from '@/database/database';
 import { createRequiredContext } from '@/utils/createRequiredContext';
 
+import type { BillingService } from './billing/BillingService';
+
 /** What start-up builds from the `AppDependencies`. */
 export interface AppServices {
   installId: string;
   api: ApiClient;
+  billing: BillingService;
   queryClient: QueryClient;
   userDatabase: Database;
 }

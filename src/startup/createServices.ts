@@ -11,6 +11,7 @@ import {
 import { persistQueries } from '@/database/queryPersistence';
 import type { AppDependencies } from '@/dependencies';
 import type { AppServices } from '@/services/appServices';
+import { BillingService } from '@/services/billing/BillingService';
 import { getOrCreateInstallId } from '@/services/installId';
 import { useConnectionStore } from '@/stores/connectionStore';
 
@@ -51,6 +52,7 @@ export async function createServices(dependencies: AppDependencies): Promise<App
     adapter: dependencies.network.httpAdapter,
     onReachabilityChange: (isServerReachable) => useConnectionStore.setState({ isServerReachable }),
   });
+  const billing = new BillingService(dependencies.storeBilling, api);
 
-  return { installId, api, queryClient, userDatabase };
+  return { installId, api, billing, queryClient, userDatabase };
 }

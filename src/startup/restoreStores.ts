@@ -2,6 +2,7 @@ import { t } from 'i18next';
 
 import type { Database } from '@/database/database';
 import { persistStore } from '@/database/storePersistence';
+import { advanceLease, useEntitlementStore } from '@/stores/entitlementStore';
 import { usePreferencesStore } from '@/stores/preferencesStore';
 import { useReadingStore } from '@/stores/readingStore';
 import { useWatchlistStore } from '@/stores/watchlistStore';
@@ -12,8 +13,11 @@ export async function restoreStores(database: Database): Promise<void> {
   const options = { database, onWriteError: () => showNotice('danger', t('common.saveFailed')) };
 
   await Promise.all([
+    persistStore({ ...options, name: 'entitlement', store: useEntitlementStore }),
     persistStore({ ...options, name: 'preferences', store: usePreferencesStore }),
     persistStore({ ...options, name: 'reading', store: useReadingStore }),
     persistStore({ ...options, name: 'watchlist', store: useWatchlistStore }),
   ]);
+  // A Pro lease that ended while the app was closed must not reach the first render.
+  advanceLease();
 }

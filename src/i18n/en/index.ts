@@ -1,5 +1,11 @@
 export { article } from './article';
 export { common } from './common';
+export { dataSources } from './dataSources';
 export { feed } from './feed';
+export { legal } from './legal';
+export { paywall } from './paywall';
+export { ratings } from './ratings';
 export { saving } from './saving';
+export { settings } from './settings';
+export { subscription } from './subscription';
 export { watchlist } from './watchlist';

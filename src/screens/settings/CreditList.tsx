@@ -1,0 +1,74 @@
+import { useQuery } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
+
+import { fetchCredits } from '@/api/sources';
+import { ErrorState } from '@/components/ErrorState';
+import { Icon } from '@/components/Icon';
+import { IconTile } from '@/components/IconTile';
+import { LinkRow } from '@/components/rows/LinkRow';
+import { Row } from '@/components/rows/Row';
+import { RowGroup } from '@/components/rows/RowGroup';
+import { ScreenScrollView } from '@/components/ScreenScrollView';
+import { Section } from '@/components/Section';
+import { useServices } from '@/services/appServices';
+import { showNotice } from '@/utils/notices';
+
+import { RowsSkeleton } from './RowsSkeleton';
+
+const NOTES = [
+  { name: 'baseMap', icon: 'earth' },
+  { name: 'layers', icon: 'layers' },
+  { name: 'quakes', icon: 'pulse' },
+  { name: 'streams', icon: 'tv' },
+] as const;
+
+function CatalogCredits() {
+  const { t } = useTranslation();
+  const { api } = useServices();
+  const { data, error, refetch } = useQuery({
+    queryKey: ['credits'],
+    queryFn: () => fetchCredits(api),
+    meta: { isPersisted: true },
+  });
+
+  function openUrl(url: string): void {
+    Linking.openURL(url).catch(() => showNotice('danger', t('dataSources.linkFailed')));
+  }
+
+  if (!data) return error ? <ErrorState error={error} onRetry={refetch} /> : <RowsSkeleton />;
+  return (
+    <RowGroup>
+      {data.map(({ name, licence, url }) => (
+        <LinkRow
+          key={url}
+          title={name}
+          subtitle={licence}
+          trailing={<Icon name="open-outline" size={16} color="textTertiary" />}
+          onPress={() => openUrl(url)}
+        />
+      ))}
+    </RowGroup>
+  );
+}
+
+export function CreditList() {
+  const { t } = useTranslation();
+  return (
+    <ScreenScrollView>
+      <RowGroup>
+        {NOTES.map(({ name, icon }) => (
+          <Row
+            key={name}
+            leading={<IconTile icon={icon} />}
+            title={t(`dataSources.notes.${name}.title`)}
+            subtitle={t(`dataSources.notes.${name}.text`)}
+          />
+        ))}
+      </RowGroup>
+      <Section title={t('dataSources.credits')}>
+        <CatalogCredits />
+      </Section>
+    </ScreenScrollView>
+  );
+}
