@@ -1,7 +1,7 @@
 """Draws a schematic cable: sea paths between its landings, straightened and then smoothed."""
 
 from collections.abc import Mapping
-from itertools import pairwise
+from itertools import combinations, pairwise
 
 import numpy as np
 import shapely
@@ -11,16 +11,18 @@ from watchfloor.features.entries import CableEntry, LandingEntry
 from watchfloor.features.geojson import MultiLineString
 from watchfloor.features.geometry import Coordinates, normalize_route
 
-SMOOTHING_ROUND_COUNT = 14
-SMOOTHING_STEP_COUNT = 50
-# Smoothing does not pull a vertex closer to land than this many cells.
-MIN_CLEARANCE = 4
+SMOOTHING_ROUND_COUNT = 35
+SMOOTHING_STEP_COUNT = 20
+# A branch joins the cable at the first vertex that it passes within this distance.
+JUNCTION_DEGREES = 0.4
 # The share of a vertex's clearance by which the outermost lane is shifted.
 LANE_WIDTH = 0.55
 LANE_SMOOTHING_STEP_COUNT = 15
 # The poleward bow of a chord in degrees, for each squared degree of longitude that it spans.
-ARC_CURVATURE = 0.0014
-TOLERANCE_DEGREES = 0.02
+ARC_CURVATURE = 0.001
+ARC_CANDIDATE_COUNT = 20
+ARC_COST_TOLERANCE = 4
+TOLERANCE_DEGREES = 0.015
 
 
 def draw_cable(
@@ -59,20 +61,22 @@ def _draw_branch(landing: Coordinates, vertices: Coordinates, grid: SeaGrid) -> 
     vertices = landing + offsets
     path = grid.find_path(landing, vertices[np.linalg.norm(offsets, axis=1).argmin()])
     distances = np.linalg.norm(path[:, np.newaxis] - vertices, axis=2)
-    contact_index = (distances.min(axis=1) < MIN_CLEARANCE * CELL_DEGREES).argmax()
+    contact_index = (distances.min(axis=1) < JUNCTION_DEGREES).argmax()
     return _draw_line(np.array([landing, vertices[distances[contact_index].argmin()]]), grid)
 
 
 def _straighten(path: Coordinates, grid: SeaGrid) -> Coordinates:
-    """Replace the grid's staircase with the longest arcs that cost no more than it does."""
+    """Replace the grid's staircase with the longest arcs that keep as clear of land as it does."""
     if len(path) <= 2:
         return path
-    arc = _draw_arc(path[0], path[-1], vertex_count=len(path))
-    if _sum_costs(arc, grid) <= _sum_costs(path, grid) + 2:
-        return arc
-    split_index = 1 + np.linalg.norm(path - arc, axis=1)[1:-1].argmax()
-    halves = (path[: split_index + 1], path[split_index:])
-    return np.vstack([_straighten(half, grid) for half in halves])
+    indexes = np.unique(np.linspace(0, len(path) - 1, ARC_CANDIDATE_COUNT, dtype=int))
+    for start, end in sorted(combinations(indexes, 2), key=lambda span: span[0] - span[1]):
+        section = path[start : end + 1]
+        arc = _draw_arc(section[0], section[-1], vertex_count=len(section))
+        if _sum_costs(arc, grid) <= _sum_costs(section, grid) + ARC_COST_TOLERANCE:
+            head, tail = path[: start + 1], path[end:]
+            return np.vstack([_straighten(head, grid), arc, _straighten(tail, grid)])
+    return path
 
 
 def _draw_arc(start: Coordinates, end: Coordinates, *, vertex_count: int) -> Coordinates:
@@ -88,15 +92,13 @@ def _sum_costs(line: Coordinates, grid: SeaGrid) -> float:
 
 
 def _smooth(line: Coordinates, grid: SeaGrid) -> Coordinates:
-    """Apply Laplacian smoothing with fixed ends, rejecting moves toward nearby land."""
+    """Apply Laplacian smoothing with fixed ends, while nearby coasts repel each vertex."""
     for _ in range(SMOOTHING_ROUND_COUNT):
         line = _resample(line)
         for _ in range(SMOOTHING_STEP_COUNT):
-            averaged = _average_neighbours(line)
-            min_clearances = np.minimum(grid.get_clearances(line), MIN_CLEARANCE)
-            is_allowed = grid.get_clearances(averaged) >= min_clearances
-            line[is_allowed] = averaged[is_allowed]
-    return _average_neighbours(_resample(line))
+            line[1:-1] += grid.get_repulsions(line[1:-1])
+            line = _average_neighbours(line)
+    return _resample(line)
 
 
 def _average_neighbours(values: Coordinates) -> Coordinates:

@@ -39,16 +39,25 @@ def load_provinces(admin1_path: Path) -> Provinces:
 
 def dissolve_zone(entry: ConflictEntry, provinces: Provinces) -> MultiPolygon:
     members = [
-        geometry.buffer(CLOSING_DEGREES)
+        geometry
         for country, names in entry.provinces.items()
         for name in names
         for geometry in provinces[country, name]
     ]
-    dissolved = shapely.union_all(members).buffer(-CLOSING_DEGREES)
+    grown = shapely.union_all(shapely.buffer(members, CLOSING_DEGREES))
+    dissolved = _drop_outlying_islands(grown.buffer(-CLOSING_DEGREES), members)
     tolerance = min(MAX_TOLERANCE_DEGREES, RELATIVE_TOLERANCE * dissolved.area**0.5)
     simplified = _drop_small_rings(dissolved).simplify(tolerance)
     snapped = shapely.set_precision(simplified, 10**-COORDINATE_DECIMALS)
     return MultiPolygon.model_validate(mapping(shapely.orient_polygons(_drop_small_rings(snapped))))
+
+
+def _drop_outlying_islands(zone: BaseGeometry, members: list[BaseGeometry]) -> BaseGeometry:
+    """Keep the polygons that hold a member's largest part: Hadramawt's mainland, not Socotra."""
+    main_parts = [max(shapely.get_parts(member), key=lambda part: part.area) for member in members]
+    return shapely.MultiPolygon(
+        [polygon for polygon in shapely.get_parts(zone) if polygon.intersects(main_parts).any()]
+    )
 
 
 def _drop_small_rings(geometry: BaseGeometry) -> shapely.MultiPolygon:

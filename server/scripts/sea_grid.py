@@ -21,6 +21,9 @@ CELL_COSTS = [
     LAND_COST,
     *(1 + 1.5 * (1 - clearance / MAX_CLEARANCE) ** 2 for clearance in range(1, MAX_CLEARANCE + 1)),
 ]
+# Land repels a position within REPULSION_RANGE cells, more strongly the closer it is.
+REPULSION_RANGE = 4
+REPULSION_DEGREES = 0.006
 # Above 1, A* visits far fewer cells and returns a slightly longer path.
 HEURISTIC_WEIGHT = 1.2
 STEPS = [(dx, dy) for dx in (-1, 0, 1) for dy in (-1, 0, 1) if dx or dy]
@@ -39,6 +42,14 @@ class SeaGrid:
     def __init__(self, land: Iterable[BaseGeometry]) -> None:
         corridors = [shapely.LineString(line).buffer(CELL_DEGREES) for line in PASSAGES.values()]
         self._clearances = _compute_clearances(~_rasterize(land) | _rasterize(corridors))
+        potential = np.maximum(REPULSION_RANGE - self._clearances, 0) ** 2
+        self._repulsions = -REPULSION_DEGREES * np.stack(np.gradient(potential), axis=-1)
+
+    def get_repulsions(self, positions: Coordinates) -> Coordinates:
+        """Return a displacement away from nearby land for each position."""
+        columns, rows = _to_cells(positions).T
+        repulsions: Coordinates = self._repulsions[columns % COLUMN_COUNT, rows]
+        return repulsions
 
     def get_clearances(self, positions: Coordinates) -> NDArray[np.int64]:
         """Return each position's distance from land in cells: 0 on land, MAX_CLEARANCE at most."""

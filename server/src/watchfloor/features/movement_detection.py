@@ -11,10 +11,12 @@ _FORCES = (
     r"|aircraft carriers?|strike group|(?:us|navy) carrier|fighter jets|warplanes|bombers|f \d\ds?"
     r"|^carrier|tanks|artillery|missile (?:systems?|batter(?:y|ies))|air defen[cs]es?"
 )
-_SENDING_VERBS = r"(?:re)?deploy(?:s|ed|ing)?|sends?|sent|sending|dispatch(?:es|ed)?|moves|masses"
+_SENDING_VERBS = (
+    "deploy|deploys|deployed|deploying|redeploys|send|sends|sent|sending|dispatches|moves|masses"
+)
 _MOVING_VERBS = (
-    r"(?:re)?deploy(?:s|ed)?|sent|arriv(?:e|es|ed)|transit(?:s|ed)?|sail(?:s|ed)?"
-    r"|head(?:s|ing)? (?:for|to|towards?)"
+    "deploy|deploys|deployed|sent|arrive|arrives|arrived|transit|transits|sail|sails|sailed"
+    "|head for|heads for|head to|heads to|heading to"
 )
 _HOLDING_VERBS = (
     r"begins?|began|starts?|launch(?:es|ed)?|holds?|held|conducts?|stages?|kicks? off|joins?"
@@ -24,7 +26,9 @@ _EXERCISE_QUALIFIERS = (
     r"military|naval|navy|army|air|maritime|joint|nato|live fire|combat|defen[cs]e|missile|nuclear"
     r"|amphibious|blockade"
 )
-_EXERCISES = rf"(?:{_EXERCISE_QUALIFIERS}) (?:drills?|exercises?)|war games|wargames"
+_EXERCISE_NOUNS = "drill|drills|exercise|exercises"
+_WAR_GAMES = "war games"
+_EXERCISES = rf"(?:{_EXERCISE_QUALIFIERS}) (?:{_EXERCISE_NOUNS})|{_WAR_GAMES}"
 _GAP = r" (?:\w+ ){0,4}"
 
 _PATTERNS: dict[MovementKind, re.Pattern[str]] = {
@@ -43,10 +47,9 @@ _NON_FACTUAL = re.compile(
     r"|join|begin|start|launch|arrive|sail|head))\b"
 )
 
-# Every title that a pattern matches has a word with one of these prefixes.
-SEARCH_PREFIXES = (
-    *("deploy", "redeploy", "send", "sent", "dispatch", "moves", "masses"),
-    *("arriv", "transit", "sail", "head", "drill", "exercise", "games", "wargames"),
+# Every title that a pattern matches contains one of these, so the text index can find candidates.
+SEARCH_PHRASES = sorted(
+    {*_SENDING_VERBS.split("|"), *_MOVING_VERBS.split("|"), *_EXERCISE_NOUNS.split("|"), _WAR_GAMES}
 )
 
 

@@ -2,15 +2,15 @@
 
 from datetime import datetime, timedelta
 
-from sqlalchemy import or_, select
 from sqlalchemy.orm import Session
 
 from watchfloor.features.geojson import Point
 from watchfloor.features.layers import Layer
-from watchfloor.features.movement_detection import SEARCH_PREFIXES, detect_movement
+from watchfloor.features.movement_detection import SEARCH_PHRASES, detect_movement
 from watchfloor.features.schemas import MovementFeature, MovementList
 from watchfloor.news.models import NewsItemRecord
 from watchfloor.news.schemas import NewsItem
+from watchfloor.news.search import select_text_matches
 from watchfloor.news.service import load_items
 from watchfloor.news.sort_keys import compute_min_sort_key
 
@@ -25,15 +25,17 @@ def list_reported_movements(session: Session, *, now: datetime) -> MovementList:
 
 def _find_sort_keys(session: Session, *, now: datetime) -> list[int]:
     """Return the newest located report of each story, newest first."""
+    matches = select_text_matches(session, words=[], phrases=list(map(str.split, SEARCH_PHRASES)))
+    # Only a bound on the text index's own key limits its scan to the window.
+    index_key = matches.selected_columns[0]
     candidates = session.execute(
-        select(NewsItemRecord.sort_key, NewsItemRecord.story_id, NewsItemRecord.title)
+        matches.add_columns(NewsItemRecord.story_id, NewsItemRecord.title)
         .where(
-            NewsItemRecord.sort_key >= compute_min_sort_key(now - MAX_MOVEMENT_AGE),
+            index_key >= compute_min_sort_key(now - MAX_MOVEMENT_AGE),
             NewsItemRecord.location.is_not(None),
-            or_(*(NewsItemRecord.title.icontains(prefix) for prefix in SEARCH_PREFIXES)),
         )
-        .order_by(NewsItemRecord.sort_key.desc())
-    )
+        .order_by(index_key.desc())
+    ).all()
     sort_keys_by_story: dict[str, int] = {}
     for sort_key, story_id, title in candidates:
         if story_id not in sort_keys_by_story and detect_movement(title):
