@@ -42,7 +42,7 @@ def draw_cable(
         landing = np.array(landings[key].coordinates)
         lines.append(_draw_branch(landing, np.vstack(lines), grid))
     return normalize_route(
-        shapely.get_coordinates(shapely.LineString(line).simplify(TOLERANCE_DEGREES)).tolist()
+        shapely.get_coordinates(shapely.LineString(line).simplify(TOLERANCE_DEGREES))
         for line in lines
         # A branch has no length when its landing is already on the cable.
         if shapely.LineString(line).length > TOLERANCE_DEGREES

@@ -25,7 +25,7 @@ def to_shape(geometry: Geometry) -> BaseGeometry:
     return shape(geometry.model_dump())
 
 
-def normalize_route(lines: Iterable[Sequence[Position]]) -> MultiLineString:
+def normalize_route(lines: Iterable[Sequence[Position] | Coordinates]) -> MultiLineString:
     """Join positions the short way round the globe, split at the antimeridian and densify."""
     parts = [part for line in lines for part in _split_at_antimeridian(line)]
     coordinates = [
@@ -37,7 +37,7 @@ def normalize_route(lines: Iterable[Sequence[Position]]) -> MultiLineString:
     return MultiLineString(type="MultiLineString", coordinates=coordinates)
 
 
-def _split_at_antimeridian(line: Sequence[Position]) -> list[BaseGeometry]:
+def _split_at_antimeridian(line: Sequence[Position] | Coordinates) -> list[BaseGeometry]:
     longitudes, latitudes = np.transpose(line)
     unwrapped = shapely.LineString(np.column_stack([np.unwrap(longitudes, period=360), latitudes]))
     copies = [translate(unwrapped, xoff=offset) for offset in WORLD_OFFSETS]
