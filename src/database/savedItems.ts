@@ -2,10 +2,13 @@ import type { NewsItem } from '@/api/types';
 
 import type { Database } from './database';
 
+export const MAX_NOTE_LENGTH = 500;
+
 /** A snapshot keeps the item readable after the server has deleted it. */
 export type SavedContent = { kind: 'news'; snapshot: NewsItem };
 
-export type SavedState = 'saved' | 'archived';
+export const SAVED_STATES = ['saved', 'archived'] as const;
+export type SavedState = (typeof SAVED_STATES)[number];
 
 export type SavedItem = SavedContent & {
   id: string;
@@ -41,6 +44,35 @@ export async function insertSavedItem(database: Database, item: SavedItem): Prom
       item.savedAt,
     ],
   );
+}
+
+/**
+ * Inserts the new `items` and sets the note of the existing ones. One statement makes it atomic:
+ * `withTransactionAsync` would also roll back unrelated writes on the same connection.
+ */
+export async function upsertSavedItems(database: Database, items: SavedItem[]): Promise<void> {
+  await database.runAsync(
+    `INSERT INTO saved_items (id, kind, ref_id, snapshot, note, state, saved_at)
+     SELECT value ->> 'id', value ->> 'kind', value ->> 'refId', value -> 'snapshot',
+            value ->> 'note', value ->> 'state', value ->> 'savedAt'
+     FROM json_each(?) WHERE true
+     ON CONFLICT (id) DO UPDATE SET note = excluded.note`,
+    [JSON.stringify(items)],
+  );
+}
+
+export async function updateSavedNote(
+  database: Database,
+  { id, note }: Pick<SavedItem, 'id' | 'note'>,
+): Promise<void> {
+  await database.runAsync('UPDATE saved_items SET note = ? WHERE id = ?', [note, id]);
+}
+
+export async function updateSavedState(
+  database: Database,
+  { id, state }: Pick<SavedItem, 'id' | 'state'>,
+): Promise<void> {
+  await database.runAsync('UPDATE saved_items SET state = ? WHERE id = ?', [state, id]);
 }
 
 export async function deleteSavedItem(database: Database, id: string): Promise<void> {

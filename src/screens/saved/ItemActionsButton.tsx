@@ -1,0 +1,57 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from '@/components/Icon';
+import { IconTile } from '@/components/IconTile';
+import { LinkRow } from '@/components/rows/LinkRow';
+import { Sheet } from '@/components/Sheet';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { sizes } from '@/theme';
+
+import type { ItemAction } from './useItemActions';
+
+/** Offers an item's actions in a sheet, for users who cannot or do not swipe. */
+export function ItemActionsButton({ title, actions }: { title: string; actions: ItemAction[] }) {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+
+  return (
+    <>
+      <Touchable
+        accessibilityLabel={t('saved.moreActions', { title })}
+        onPress={() => setIsOpen(true)}
+        style={styles.button}
+      >
+        <Icon name="ellipsis-horizontal" size={18} color="textTertiary" />
+      </Touchable>
+      <Sheet title={t('saved.actionsTitle')} isOpen={isOpen} onClose={() => setIsOpen(false)}>
+        <Text color="textSecondary">{title}</Text>
+        <View>
+          {actions.map(({ label, icon, isDestructive, onPress }) => (
+            <LinkRow
+              key={label}
+              title={label}
+              leading={<IconTile icon={icon} color={isDestructive ? 'critical' : 'link'} />}
+              trailing={null}
+              onPress={() => {
+                setIsOpen(false);
+                onPress();
+              }}
+            />
+          ))}
+        </View>
+      </Sheet>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

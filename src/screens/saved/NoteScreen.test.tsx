@@ -1,0 +1,65 @@
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+
+import { buildSavedNews, createAppWithSavedItems } from '@dev/testing/savedFixtures';
+
+async function typeNote(text) {
+  const app = await createAppWithSavedItems([buildSavedNews({}, { note: 'Old note' })]);
+  await app.launchAt('saved');
+  fireEvent.press(await screen.findByText('Old note'));
+  fireEvent.changeText(await screen.findByDisplayValue('Old note'), text);
+  return app;
+}
+
+afterEach(() => {
+  AppState.currentState = 'active';
+});
+
+test.each(['Done', 'Back'])('%s saves the note and returns to the list', async (label) => {
+  await typeNote('Check insurer notices');
+
+  fireEvent.press(screen.getByLabelText(label));
+
+  expect(await screen.findByLabelText('Edit note: Check insurer notices')).toBeOnTheScreen();
+});
+
+test('input stops at 500 characters', async () => {
+  await typeNote('a'.repeat(499));
+
+  await userEvent.type(screen.getByLabelText('Note'), 'bc');
+
+  expect(screen.getByLabelText('Note')).toHaveDisplayValue(/^a{499}b$/);
+  expect(screen.getByText('500 / 500')).toBeOnTheScreen();
+});
+
+test('the note is saved when the app goes to the background', async () => {
+  const addListener = jest.mocked(AppState.addEventListener).mockClear();
+  const app = await typeNote('Unfinished senten');
+
+  act(() => {
+    AppState.currentState = 'background';
+    for (const [, listener] of addListener.mock.calls) listener('background');
+  });
+
+  await waitFor(async () => expect(await app.listNotes()).toEqual(['Unfinished senten']));
+});
+
+test('a failed save keeps the typed text in the editor', async () => {
+  const app = await typeNote('New note');
+  await app.failWrites();
+
+  fireEvent.press(screen.getByLabelText('Done'));
+  fireEvent.press(await screen.findByLabelText('Keep editing'));
+
+  expect(await screen.findByDisplayValue('New note')).toBeOnTheScreen();
+});
+
+test('discarding after a failed save keeps the stored note', async () => {
+  const app = await typeNote('New note');
+  await app.failWrites();
+
+  fireEvent.press(screen.getByLabelText('Done'));
+  fireEvent.press(await screen.findByLabelText('Discard changes'));
+
+  expect(await screen.findByLabelText('Edit note: Old note')).toBeOnTheScreen();
+});

@@ -1,0 +1,54 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { NewsMetaLine } from '@/components/news/NewsMetaLine';
+import { Text } from '@/components/Text';
+import { ThreatBadge } from '@/components/ThreatBadge';
+import { Touchable } from '@/components/Touchable';
+import type { SavedItem } from '@/database/savedItems';
+import { useOpenArticle } from '@/hooks/useNewsItem';
+import { useNow } from '@/hooks/useNow';
+import { spacing } from '@/theme';
+import { joinSentences } from '@/utils/text';
+import { formatTimeAgo } from '@/utils/time';
+
+import { getSavedTitle } from './savedItemText';
+import type { ItemAction } from './useItemActions';
+
+/** The part of a saved card that opens the item. It carries the accessibility actions. */
+export function SavedHeadline({ item, actions }: { item: SavedItem; actions: ItemAction[] }) {
+  const { t } = useTranslation();
+  const openArticle = useOpenArticle();
+  const savedAgo = t('saved.savedAgo', { timeAgo: formatTimeAgo(item.savedAt, useNow()) });
+  const title = getSavedTitle(item);
+  const { region } = item.snapshot;
+  const { badge, badgeLabel, openItem } = {
+    badge: <ThreatBadge threat={item.snapshot.threat} />,
+    badgeLabel: t(`common.threats.${item.snapshot.threat}`),
+    openItem: () => openArticle(item.snapshot),
+  };
+
+  return (
+    <Touchable
+      accessibilityLabel={joinSentences(
+        badgeLabel,
+        title,
+        region && t(`common.regions.${region}`),
+        savedAgo,
+      )}
+      accessibilityActions={actions.map(({ label }) => ({ name: label, label }))}
+      onAccessibilityAction={({ nativeEvent }) =>
+        actions.find(({ label }) => label === nativeEvent.actionName)?.onPress()
+      }
+      onPress={openItem}
+      style={styles.content}
+    >
+      <NewsMetaLine badge={badge} region={region} trailingText={savedAgo} />
+      <Text variant="headline">{title}</Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: 13 },
+});
