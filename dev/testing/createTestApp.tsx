@@ -24,7 +24,11 @@ function createTestDependencies(server: FakeServer): Omit<AppDependencies, 'stor
       getItemAsync: async (key) => secrets.get(key) ?? null,
       setItemAsync: async (key, value) => void secrets.set(key, value),
     },
-    sharing: { shareText: jest.fn(async () => {}) },
+    sharing: {
+      shareText: jest.fn(async () => {}),
+      shareFile: jest.fn(async () => {}),
+      pickFile: jest.fn(async () => null),
+    },
     mapPrimitives: deviceMapPrimitives,
     WebView: DeviceWebView,
   };

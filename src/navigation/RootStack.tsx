@@ -4,6 +4,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { ArticleScreen } from '@/screens/article/ArticleScreen';
 import { BrowserScreen } from '@/screens/article/BrowserScreen';
 import { PaywallScreen } from '@/screens/paywall/PaywallScreen';
+import { NoteScreen } from '@/screens/saved/NoteScreen';
 import { DataSourcesScreen } from '@/screens/settings/DataSourcesScreen';
 import { LegalScreen } from '@/screens/settings/LegalScreen';
 import { RatingsScreen } from '@/screens/settings/RatingsScreen';
@@ -25,6 +26,7 @@ export function RootStack() {
       <Stack.Screen name="Article" component={ArticleScreen} />
       <Stack.Screen name="Browser" component={BrowserScreen} />
       <Stack.Screen name="Watchlist" component={WatchlistScreen} />
+      <Stack.Screen name="Note" component={NoteScreen} />
       <Stack.Screen name="Paywall" component={PaywallScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Screen name="DataSources" component={DataSourcesScreen} />

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
 import { FeedScreen } from '@/screens/feed/FeedScreen';
+import { SavedScreen } from '@/screens/saved/SavedScreen';
 
 import { FloatingTabBar } from './FloatingTabBar';
 import type { TabParamList } from './types';
@@ -14,6 +15,7 @@ export function TabNavigator() {
       tabBar={(props) => <FloatingTabBar {...props} />}
     >
       <Tabs.Screen name="Feed" component={FeedScreen} />
+      <Tabs.Screen name="Saved" component={SavedScreen} />
     </Tabs.Navigator>
   );
 }

@@ -16,6 +16,7 @@ export type RootStackParamList = {
   Article: { newsId: string };
   Browser: { newsId: string };
   Watchlist: undefined;
+  Note: { savedItemId: string };
   Paywall: undefined;
   Settings: undefined;
   DataSources: undefined;
