@@ -95,7 +95,7 @@ def _ingest_document(context: Context, claimed_source: SourceRecord, document: D
             source.redirect_url = document.url
         _record_success(context, source, document)
     affects_scores = batch.updated_items or any(map(is_scored_item, batch.added_items))
-    # All sources have their first fetch together, so the periodic refresh scores those once.
+    # All sources have their first fetch together, so poll_sources scores those once.
     if affects_scores and not is_first_fetch:
         context.enqueue_task(refresh_tension)
     logger.info(

@@ -12,6 +12,9 @@ from watchfloor.ingestion.leases import claim_source, list_due_hosts
 from watchfloor.ingestion.parser import FeedError
 from watchfloor.ingestion.service import build_request_headers, process_response, record_failure
 from watchfloor.sources.models import SourceRecord
+from watchfloor.sources.schemas import SourceStatus
+from watchfloor.sources.service import list_enabled_sources
+from watchfloor.tension.tasks import refresh_tension
 
 # Parsing is CPU-bound, so more threads would only slow the one that holds the write lock.
 PROCESSING_THREAD_COUNT = 2
@@ -22,8 +25,12 @@ logger = structlog.get_logger()
 def poll_sources(context: Context) -> None:
     with context.database.begin_read() as session:
         hosts = list_due_hosts(session, now=context.get_time())
-    if hosts:
-        asyncio.run(_poll_hosts(context, hosts))
+        if not hosts:
+            return
+        statuses = {source.status for source in list_enabled_sources(session)}
+    asyncio.run(_poll_hosts(context, hosts))
+    if SourceStatus.PENDING in statuses:
+        context.enqueue_task(refresh_tension)
 
 
 async def _poll_hosts(context: Context, hosts: Sequence[str]) -> None:
