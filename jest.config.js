@@ -4,9 +4,11 @@ const ESM_PACKAGES = [
   '@react-navigation',
   'standard-navigation',
   '@gorhom',
+  'internmap',
   'supercluster',
   'kdbush',
   'react-error-boundary',
+  'd3-',
 ];
 
 module.exports = {
@@ -28,7 +30,10 @@ module.exports = {
         'react-native-gesture-handler/src/components/ReanimatedSwipeable',
       '^react-native-gesture-handler$': 'react-native-gesture-handler/src',
     },
-    transform: { '\\.tilepack$': 'jest-expo/src/preset/assetFileTransformer.js' },
+    transform: {
+      '\\.mjs$': 'babel-jest',
+      '\\.tilepack$': 'jest-expo/src/preset/assetFileTransformer.js',
+    },
     transformIgnorePatterns: [`/node_modules/(?!${ESM_PACKAGES.join('|')})`],
   })),
 };

@@ -72,7 +72,10 @@ function wrapName(name: string): string {
 
 function findLabelPosition({ coordinates }: Polygon): LonLat {
   const compressedRings = coordinates.map((ring) =>
-    ring.map(([longitude = 0, latitude = 0]): LonLat => [longitude / LONGITUDE_COMPRESSION, latitude]),
+    ring.map(([longitude = 0, latitude = 0]): LonLat => [
+      longitude / LONGITUDE_COMPRESSION,
+      latitude,
+    ]),
   );
   const [x = 0, y = 0] = polylabel(compressedRings, 0.01);
   return [x * LONGITUDE_COMPRESSION, y];

@@ -1,20 +1,19 @@
-import { Path2D, type SKRSContext2D } from '@napi-rs/canvas';
-import { geoIdentity, geoPath, type GeoIdentityTransform } from 'd3-geo';
-import type { Position } from 'geojson';
+import type { Path2D, SKRSContext2D } from '@napi-rs/canvas';
 
 import type { PositionedLabel } from './labelLayout';
 import { applyLabelStyle, isSettlement } from './labelStyles';
+import { createCulledPath, createPath, type Bounds } from './paths';
 import type { Point } from './projection';
 import type { TileColors } from './tileColors';
 
 /** Everything to draw at one zoom, projected to points. */
 export interface MapScene {
   zoom: number;
-  land: Position[][];
-  shoreline: Position[][];
-  lakes: Position[][];
-  recognisedBorders: Position[][];
-  disputedBorders: Position[][];
+  land: Point[][];
+  shoreline: Point[][];
+  lakes: Point[][];
+  recognisedBorders: Point[][];
+  disputedBorders: Point[][];
   labels: PositionedLabel[];
 }
 
@@ -28,18 +27,10 @@ const VIEWPORT_MARGIN = 160;
 const HALO_WIDTH = 4;
 const CAP_HEIGHT_RATIO = 0.73;
 
-function createLinePath(coordinates: Position[][], clip?: GeoIdentityTransform): Path2D {
-  return new Path2D(geoPath(clip)({ type: 'MultiLineString', coordinates }) ?? '');
-}
-
-function createAreaPath(coordinates: Position[][], clip: GeoIdentityTransform): Path2D {
-  return new Path2D(geoPath(clip)({ type: 'Polygon', coordinates }) ?? '');
-}
-
 function drawLines(
   context: SKRSContext2D,
   { zoom, shoreline, lakes, recognisedBorders, disputedBorders }: MapScene,
-  clip: GeoIdentityTransform,
+  bounds: Bounds,
   colors: TileColors,
 ): void {
   function strokePath(path: Path2D, color: string, width: number) {
@@ -49,12 +40,12 @@ function drawLines(
   }
 
   const borderWidth = 0.4 + zoom / 8;
-  strokePath(createLinePath(shoreline, clip), colors.shoreline, 0.6);
-  strokePath(createLinePath(lakes, clip), colors.shoreline, 0.4);
-  strokePath(createLinePath(recognisedBorders, clip), colors.border, borderWidth);
+  strokePath(createCulledPath(shoreline, bounds), colors.shoreline, 0.6);
+  strokePath(createCulledPath(lakes, bounds), colors.shoreline, 0.4);
+  strokePath(createCulledPath(recognisedBorders, bounds), colors.border, borderWidth);
 
-  // Clipping would restart the dash pattern in each viewport.
-  const disputedPath = createLinePath(disputedBorders);
+  // Culling would shift the dash pattern in each viewport.
+  const disputedPath = createPath(disputedBorders);
   context.setLineDash([3 * borderWidth, 2.5 * borderWidth]);
   strokePath(disputedPath, colors.disputedBorder, borderWidth);
   context.setLineDash([]);
@@ -99,16 +90,13 @@ export function drawMap(
 ): void {
   const [left, top] = [x - VIEWPORT_MARGIN, y - VIEWPORT_MARGIN];
   const [right, bottom] = [x + size + VIEWPORT_MARGIN, y + size + VIEWPORT_MARGIN];
-  const clip = geoIdentity().clipExtent([
-    [left, top],
-    [right, bottom],
-  ]);
+  const bounds = { left, top, right, bottom };
   const scale = context.canvas.width / size;
   context.reset();
   context.setTransform(scale, 0, 0, scale, -x * scale, -y * scale);
   context.lineJoin = 'round';
 
-  drawLines(context, scene, clip, colors);
+  drawLines(context, scene, bounds, colors);
   scene.labels
     .filter(({ anchor }) => anchor.x > left && anchor.x < right)
     .filter(({ anchor }) => anchor.y > top && anchor.y < bottom)
@@ -117,9 +105,9 @@ export function drawMap(
   // The fills go in last and behind, so that a label's halo erases only lines.
   context.globalCompositeOperation = 'destination-over';
   context.fillStyle = colors.water;
-  context.fill(createAreaPath(scene.lakes, clip));
+  context.fill(createCulledPath(scene.lakes, bounds));
   context.fillStyle = colors.land;
-  context.fill(createAreaPath(scene.land, clip));
+  context.fill(createCulledPath(scene.land, bounds));
   context.fillStyle = colors.water;
   context.fillRect(x, y, size, size);
 }

@@ -2,6 +2,7 @@ import { promisify } from 'node:util';
 import { crc32, deflate } from 'node:zlib';
 
 const PNG_SIGNATURE = Buffer.from('89504e470d0a1a0a', 'hex');
+const BYTES_PER_PIXEL = 4;
 const BIT_DEPTH = 4;
 const INDEXED_COLOR_TYPE = 3;
 
@@ -49,12 +50,26 @@ export function createPngEncoder(palette: Buffer[], size: number) {
   }
 
   const format = Buffer.of(BIT_DEPTH, INDEXED_COLOR_TYPE, 0, 0, 0);
-  return async (pixels: Int32Array): Promise<Buffer> =>
-    Buffer.concat([
+  async function encodePixels(pixels: Int32Array): Promise<Buffer> {
+    const data = await promisify(deflate)(packRows(pixels), { level: 7 });
+    return Buffer.concat([
       PNG_SIGNATURE,
       encodeChunk('IHDR', encodeUint32(size), encodeUint32(size), format),
       encodeChunk('PLTE', ...palette),
-      encodeChunk('IDAT', await promisify(deflate)(packRows(pixels), { level: 7 })),
+      encodeChunk('IDAT', data),
       encodeChunk('IEND'),
     ]);
+  }
+
+  // Most tiles are one flat colour, so each of those is encoded once.
+  const flatImageByPixel = new Map<number | undefined, Promise<Buffer>>();
+  return (pixels: Int32Array): Promise<Buffer> => {
+    const bytes = Buffer.from(pixels.buffer);
+    const isFlat = bytes.subarray(BYTES_PER_PIXEL).equals(bytes.subarray(0, -BYTES_PER_PIXEL));
+    if (!isFlat) return encodePixels(pixels);
+
+    const image = flatImageByPixel.get(pixels[0]) ?? encodePixels(pixels);
+    flatImageByPixel.set(pixels[0], image);
+    return image;
+  };
 }

@@ -1,5 +1,4 @@
 import { geoMercator, geoPath, type GeoPermissibleObjects, type GeoProjection } from 'd3-geo';
-import type { Position } from 'geojson';
 
 import type { LonLat } from './geography';
 
@@ -31,15 +30,15 @@ export function projectPosition(position: LonLat, zoom: number): Point {
 }
 
 /** Returns the lines or closed rings of `geometry` in points, cut at the antimeridian. */
-export function projectLines(geometry: GeoPermissibleObjects, zoom: number): Position[][] {
-  const lines: Position[][] = [];
-  let line: Position[] = [];
+export function projectLines(geometry: GeoPermissibleObjects, zoom: number): Point[][] {
+  const lines: Point[][] = [];
+  let line: Point[] = [];
   geoPath(createProjection(zoom), {
     moveTo(x, y) {
-      line = [[x, y]];
+      line = [{ x, y }];
       lines.push(line);
     },
-    lineTo: (x, y) => line.push([x, y]),
+    lineTo: (x, y) => line.push({ x, y }),
     closePath: () => line.push(...line.slice(0, 1)),
     beginPath() {},
     arc() {},

@@ -8,7 +8,7 @@ import type { Tile } from './encodeTilePack';
 import { TILE_SIZE_POINTS, type Point } from './projection';
 import { createPngPalette, type TileColors } from './tileColors';
 
-// Each drawing clips the whole world's geometry, so one canvas holds up to 8 x 8 tiles.
+// Each drawing scans the whole world's geometry, so one canvas holds up to 8 x 8 tiles.
 const MAX_BLOCK_SIZE = 8;
 
 function listGridCells(gridSize: number): Point[] {

@@ -8,6 +8,8 @@ import { LeafletMarker } from './LeafletMarker';
 import { LeafletPolygon, LeafletPolyline } from './LeafletShapes';
 import { LeafletUrlTile } from './LeafletUrlTile';
 
+export { createBrowserTileStore } from './browserTileStore';
+
 export const leafletMapPrimitives: MapPrimitives = {
   MapView: LeafletMapView,
   UrlTile: LeafletUrlTile,

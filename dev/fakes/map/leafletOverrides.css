@@ -7,13 +7,6 @@
   outline: none;
 }
 
-/* Adjacent tiles overlap slightly, which closes the seams of a fractional zoom. */
-.leaflet-container.map-view img.leaflet-tile {
-  width: 256.75px !important;
-  height: 256.75px !important;
-  mix-blend-mode: normal;
-}
-
 .map-view path {
   outline: none;
 }

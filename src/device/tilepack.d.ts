@@ -1,0 +1,4 @@
+declare module '*.tilepack' {
+  const assetModule: number;
+  export default assetModule;
+}
