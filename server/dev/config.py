@@ -6,6 +6,8 @@ from datetime import datetime
 from ipaddress import ip_address
 from pathlib import Path
 
+from pydantic import HttpUrl
+
 from dev.purchase_verifier import DevPurchaseVerifier
 from watchfloor.context import Context
 from watchfloor.dependencies import Dependencies, create_dependencies
@@ -47,6 +49,11 @@ def build_settings(config: DevConfig) -> Settings:
         database_url=f"sqlite:///{file_stem}.db",
         broker_url=f"sqla+sqlite:///{file_stem}-broker.db",
     )
+    if settings.report_model_url is None:
+        model_url = HttpUrl(f"{config.upstream_url}/v1")
+        settings = settings.model_copy(
+            update={"report_model_url": model_url, "report_model_name": "Sample Model"}
+        )
     if config.is_live:
         return settings
     return settings.model_copy(update={"quake_feed_url": f"{config.upstream_url}/quakes.geojson"})

@@ -3,7 +3,7 @@
 from fastapi import FastAPI
 
 from dev.config import DevConfig, create_dev_context
-from dev.upstream import news, quakes
+from dev.upstream import news, quakes, reports
 from watchfloor.api.errors import register_error_handlers
 
 
@@ -13,4 +13,5 @@ def create_upstream_app(config: DevConfig) -> FastAPI:
     register_error_handlers(app)
     app.include_router(news.create_router(config, context))
     app.include_router(quakes.create_router(config))
+    app.include_router(reports.create_router())
     return app

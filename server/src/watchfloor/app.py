@@ -24,6 +24,7 @@ from watchfloor.live.router import webhooks as live_webhooks
 from watchfloor.live.service import VersionReader
 from watchfloor.news.router import router as news_router
 from watchfloor.quakes.router import router as quakes_router
+from watchfloor.reports.router import router as reports_router
 from watchfloor.settings import Settings
 from watchfloor.sources.router import router as sources_router
 from watchfloor.tension.router import router as tension_router
@@ -36,6 +37,7 @@ ROUTERS = [
     credits_router,
     billing_router,
     tension_router,
+    reports_router,
     live_router,
     health_router,
 ]

@@ -9,6 +9,7 @@ from watchfloor.billing.google_play import GooglePlayClient, create_google_play_
 from watchfloor.broker import CeleryTaskQueue, TaskQueue
 from watchfloor.fetching.addresses import is_public_address
 from watchfloor.fetching.fetcher import Fetcher
+from watchfloor.reports.chat_client import ChatClient, create_chat_client
 from watchfloor.settings import Settings
 
 
@@ -19,6 +20,7 @@ class Dependencies:
     task_queue: TaskQueue
     app_store: AppStoreVerifier
     google_play: GooglePlayClient | None
+    chat_client: ChatClient | None
 
 
 def create_dependencies(settings: Settings) -> Dependencies:
@@ -29,4 +31,5 @@ def create_dependencies(settings: Settings) -> Dependencies:
         task_queue=CeleryTaskQueue(settings.broker_url),
         app_store=AppStoreVerifier(app_apple_id=settings.app_store_app_id),
         google_play=create_google_play_client(settings.google_play_key_path),
+        chat_client=create_chat_client(settings),
     )

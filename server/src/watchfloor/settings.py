@@ -1,11 +1,13 @@
 """Operator configuration. Each field is read from the environment variable of the same name."""
 
-from pydantic import FilePath, PositiveInt
+from typing import Self
+
+from pydantic import Field, FilePath, HttpUrl, PositiveInt, SecretStr, model_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 
 class Settings(BaseSettings):
-    model_config = SettingsConfigDict(env_ignore_empty=True, frozen=True)
+    model_config = SettingsConfigDict(env_ignore_empty=True, frozen=True, hide_input_in_errors=True)
 
     database_url: str = "sqlite:///var/watchfloor.db"
     # A SQLite broker needs its own file, because its polling takes the write lock.
@@ -18,3 +20,14 @@ class Settings(BaseSettings):
     app_store_app_id: PositiveInt | None = None
     # The JSON key of a service account that has access to the app in the Play Console.
     google_play_key_path: FilePath | None = None
+    # The base address of a chat-completions API. Without it, situation reports are off.
+    report_model_url: HttpUrl | None = None
+    report_model_name: str = ""
+    report_model_api_key: SecretStr | None = None
+    report_model_timeout_seconds: float = Field(default=60, gt=0, le=240)
+
+    @model_validator(mode="after")
+    def check_report_model_name(self) -> Self:
+        if self.report_model_url and not self.report_model_name:
+            raise ValueError("REPORT_MODEL_NAME is required when REPORT_MODEL_URL is set")
+        return self

@@ -12,6 +12,7 @@ from watchfloor.dependencies import Dependencies
 from watchfloor.ingestion.tasks import poll_sources
 from watchfloor.news.tasks import prune_news
 from watchfloor.quakes.tasks import refresh_quakes
+from watchfloor.reports.tasks import generate_reports, prune_reports
 from watchfloor.settings import Settings
 from watchfloor.tension.tasks import refresh_tension
 
@@ -29,6 +30,8 @@ TASK_INTERVALS: dict[Callable[..., None], timedelta | None] = {
     refresh_quakes: timedelta(minutes=2),
     prune_news: timedelta(hours=1),
     refresh_tension: timedelta(minutes=1),
+    generate_reports: timedelta(seconds=5),
+    prune_reports: timedelta(hours=1),
     prune_broker: timedelta(minutes=10),
     recheck_play_subscriptions: timedelta(minutes=1),
 }
