@@ -17,7 +17,7 @@ from watchfloor.tension.schemas import (
     TierReason,
 )
 from watchfloor.tension.scoring import WINDOW_DAYS, compute_pair_score
-from watchfloor.tension.tier import TIER_LABELS, compute_tier, get_score_level
+from watchfloor.tension.tier import compute_tier, get_score_level
 
 
 def build_overview(coverage: Coverage, *, now: datetime) -> TensionOverview:
@@ -65,7 +65,7 @@ def _build_tier(pairs: list[TensionPair], critical_story_count: int, now: dateti
     )
     return AlertTier(
         level=tier.level,
-        label=TIER_LABELS[tier.level],
+        label=tier.level.name.title(),
         previous_level=None,
         changed_at=now,
         reason=TierReason(

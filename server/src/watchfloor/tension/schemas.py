@@ -4,7 +4,7 @@ from pydantic import Field
 
 from watchfloor.api.schemas import ApiSchema
 from watchfloor.news.schemas import NewsItem
-from watchfloor.tension.tier import TierRule
+from watchfloor.tension.tier import TierLevel, TierRule
 
 
 class ScorePoint(ApiSchema):
@@ -26,7 +26,7 @@ class TensionPair(ApiSchema):
     country_a: str
     country_b: str
     score: int
-    level: int = Field(description="The tier, 1 to 4, that this score alone gives.")
+    level: TierLevel = Field(description="The tier, 1 to 4, that this score alone gives.")
     trend: int | None = Field(description="The change in 7 days; null if that day is a gap.")
     counts: MentionCounts
     raw_score: int
@@ -37,15 +37,15 @@ class TensionPair(ApiSchema):
 
 class TierReason(ApiSchema):
     rule: TierRule
-    pair_level: int = Field(description="The level that the pair scores alone give.")
+    pair_level: TierLevel = Field(description="The level that the pair scores alone give.")
     score_threshold: int = Field(description="The score that sets pairLevel; 40 at level 1.")
     critical_story_count: int = Field(description="Critical stories in the last 24 hours.")
 
 
 class AlertTier(ApiSchema):
-    level: int
+    level: TierLevel
     label: str
-    previous_level: int | None = Field(description="Null until the level first changes.")
+    previous_level: TierLevel | None = Field(description="Null until the level first changes.")
     changed_at: dt.datetime
     reason: TierReason
 
