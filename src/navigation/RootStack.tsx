@@ -9,6 +9,7 @@ import { DataSourcesScreen } from '@/screens/settings/DataSourcesScreen';
 import { LegalScreen } from '@/screens/settings/LegalScreen';
 import { RatingsScreen } from '@/screens/settings/RatingsScreen';
 import { SettingsScreen } from '@/screens/settings/SettingsScreen';
+import { PairDetailScreen } from '@/screens/tension/pair/PairDetailScreen';
 import { WatchlistScreen } from '@/screens/watchlist/WatchlistScreen';
 
 import { TabNavigator } from './TabNavigator';
@@ -26,6 +27,7 @@ export function RootStack() {
       <Stack.Screen name="Article" component={ArticleScreen} />
       <Stack.Screen name="Browser" component={BrowserScreen} />
       <Stack.Screen name="Watchlist" component={WatchlistScreen} />
+      <Stack.Screen name="PairDetail" component={PairDetailScreen} />
       <Stack.Screen name="Note" component={NoteScreen} />
       <Stack.Screen name="Paywall" component={PaywallScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />

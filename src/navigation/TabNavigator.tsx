@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
 import { FeedScreen } from '@/screens/feed/FeedScreen';
 import { SavedScreen } from '@/screens/saved/SavedScreen';
+import { TensionScreen } from '@/screens/tension/TensionScreen';
 
 import { FloatingTabBar } from './FloatingTabBar';
 import type { TabParamList } from './types';
@@ -15,6 +16,7 @@ export function TabNavigator() {
       tabBar={(props) => <FloatingTabBar {...props} />}
     >
       <Tabs.Screen name="Feed" component={FeedScreen} />
+      <Tabs.Screen name="Tension" component={TensionScreen} />
       <Tabs.Screen name="Saved" component={SavedScreen} />
     </Tabs.Navigator>
   );

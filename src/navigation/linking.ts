@@ -20,6 +20,7 @@ export const linking: LinkingOptions<RootStackParamList> = {
       Article: 'news/:newsId',
       Browser: 'news/:newsId/source',
       Watchlist: 'watchlist',
+      PairDetail: 'tension/:pairId',
       Note: 'saved/:savedItemId/note',
       Paywall: 'pro',
       Settings: 'settings',

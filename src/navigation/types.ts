@@ -16,6 +16,7 @@ export type RootStackParamList = {
   Article: { newsId: string };
   Browser: { newsId: string };
   Watchlist: undefined;
+  PairDetail: { pairId: string };
   Note: { savedItemId: string };
   Paywall: undefined;
   Settings: undefined;

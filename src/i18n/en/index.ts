@@ -9,4 +9,5 @@ export { saved } from './saved';
 export { saving } from './saving';
 export { settings } from './settings';
 export { subscription } from './subscription';
+export { tension } from './tension';
 export { watchlist } from './watchlist';
