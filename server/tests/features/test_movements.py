@@ -56,6 +56,15 @@ def test_movements_in_one_country_share_a_position_marked_as_country_level(
     assert locations == [([-4.0, 17.0], "country"), ([-4.0, 17.0], "country")]
 
 
+def test_movement_is_located_at_its_destination_and_not_at_its_sender(pro_client, create_report):
+    create_report(title="Mali sends troops to Haiti, France says")
+
+    [movement] = list_movements(pro_client)
+
+    assert movement["region"] == "americas"
+    assert movement["geometry"]["coordinates"] == pytest.approx([-72, 19], abs=1)
+
+
 def test_story_gives_one_movement_from_its_newest_report(pro_client, create_report, clock):
     create_report(id="older", story_id="story", published_at=clock.now - timedelta(hours=1))
     create_report(id="newer", story_id="story")

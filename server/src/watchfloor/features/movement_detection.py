@@ -46,6 +46,7 @@ _NON_FACTUAL = re.compile(
     r"|rejects?|against|judge|court|how|why|what|to (?:be|deploy|send|dispatch|hold|conduct|stage"
     r"|join|begin|start|launch|arrive|sail|head))\b"
 )
+_DESTINATION = re.compile(r"\b(?:to|into) (.+?)(?:[,:;–—]| (?:-|as|after|amid) |$)", re.IGNORECASE)
 
 # Every title that a pattern matches contains one of these, so the text index can find candidates.
 SEARCH_PHRASES = sorted(
@@ -58,3 +59,9 @@ def detect_movement(title: str) -> MovementKind | None:
     if "?" in title or _NON_FACTUAL.search(text):
         return None
     return next((kind for kind, pattern in _PATTERNS.items() if pattern.search(text)), None)
+
+
+def extract_destination(title: str) -> str:
+    """Return the clause that follows the first "to" or "into" in title, or an empty string."""
+    match = _DESTINATION.search(title)
+    return match[1] if match else ""

@@ -4,12 +4,18 @@ from datetime import datetime, timedelta
 
 from sqlalchemy.orm import Session
 
+from watchfloor.classification.geography import classify_geography
+from watchfloor.enums import LocationPrecision
 from watchfloor.features.geojson import Point
 from watchfloor.features.layers import Layer
-from watchfloor.features.movement_detection import SEARCH_PHRASES, detect_movement
+from watchfloor.features.movement_detection import (
+    SEARCH_PHRASES,
+    detect_movement,
+    extract_destination,
+)
 from watchfloor.features.schemas import MovementFeature, MovementList
 from watchfloor.news.models import NewsItemRecord
-from watchfloor.news.schemas import NewsItem
+from watchfloor.news.schemas import NewsItem, NewsLocation
 from watchfloor.news.search import select_text_matches
 from watchfloor.news.service import load_items
 from watchfloor.news.sort_keys import compute_min_sort_key
@@ -19,7 +25,7 @@ MAX_MOVEMENT_COUNT = 100
 
 
 def list_reported_movements(session: Session, *, now: datetime) -> MovementList:
-    items = load_items(session, _find_sort_keys(session, now=now))
+    items = map(_relocate_to_destination, load_items(session, _find_sort_keys(session, now=now)))
     return MovementList(items=[movement for item in items if (movement := _build_movement(item))])
 
 
@@ -43,6 +49,17 @@ def _find_sort_keys(session: Session, *, now: datetime) -> list[int]:
             if len(sort_keys_by_story) == MAX_MOVEMENT_COUNT:
                 break
     return list(sort_keys_by_story.values())
+
+
+def _relocate_to_destination(item: NewsItem) -> NewsItem:
+    """In "Netherlands sends troops to Poland", a country-level location may be the sender's."""
+    if item.location is None or item.location.precision is not LocationPrecision.COUNTRY:
+        return item
+    destination = classify_geography(title=extract_destination(item.title), summary="")
+    if destination.location is None or destination.location.country == item.location.country:
+        return item
+    location = NewsLocation.model_validate(destination.location)
+    return item.model_copy(update={"location": location, "region": destination.region})
 
 
 def _build_movement(item: NewsItem) -> MovementFeature | None:
