@@ -64,5 +64,16 @@ def test_search_narrows_the_watchlist(list_ids):
     assert list_ids(q="red", country="SD", keyword=["turns", "votes"]) == ["tide", "sea"]
 
 
+def test_region_narrows_a_search(create_item, list_ids):
+    create_item(id="gaza", title="Siege", region="middle_east")
+    create_item(id="untagged", title="Middle East siege")
+
+    assert list_ids(q="siege", region="middle_east") == ["gaza"]
+
+
+def test_search_does_not_match_threat_or_country_codes(list_ids):
+    assert list_ids(q="high") == list_ids(q="sd") == []
+
+
 def test_threat_narrows_the_watchlist(list_ids):
     assert list_ids(threat="high", country="SD", keyword="votes") == ["sudan"]

@@ -19,7 +19,11 @@ WORD = re.compile(r"[^\W_]+")
 # Splitting an elided article lets "Ivoire" find "Côte d'Ivoire".
 ELISION_APOSTROPHE = re.compile(r"(?<=\b[dlDL])['’]")
 
-FTS_TABLE = table("news_search", column("rowid", BigInteger), column("search_text"))
+FTS_TABLE = table(
+    "news_search",
+    column("rowid", BigInteger),
+    *map(column, ("search_text", "region", "threat", "countries")),
+)
 
 
 @dataclass(frozen=True)
