@@ -5,6 +5,7 @@ from dataclasses import asdict
 from datetime import timedelta
 
 import orjson
+from pydantic import HttpUrl
 from sqlalchemy import delete, update
 
 from dev.config import DevConfig, create_dev_context
@@ -12,6 +13,7 @@ from dev.sample_data.items import build_sample_items
 from dev.sample_data.quakes import build_sample_quakes
 from dev.sample_data.sources import SAMPLE_SOURCES
 from dev.upstream.rss import render_feed
+from dev.upstream.streams import FAULTS_BY_STREAM_ID
 from watchfloor.context import Context
 from watchfloor.ingestion.parser import parse_feed
 from watchfloor.ingestion.store import begin_ingestion
@@ -21,6 +23,9 @@ from watchfloor.quakes.parser import parse_quakes
 from watchfloor.quakes.service import replace_quakes
 from watchfloor.sources.catalog import SourceDefinition, replace_sources
 from watchfloor.sources.models import SourceRecord
+from watchfloor.streams.catalog import load_catalog, replace_streams
+from watchfloor.streams.models import StreamRecord
+from watchfloor.streams.schemas import StreamStatus
 from watchfloor.tension.indexing import record_ingestion_day
 from watchfloor.tension.models import IngestionDayRecord, OverviewRecord
 from watchfloor.tension.service import recompute_overview
@@ -38,6 +43,7 @@ def prepare_database(config: DevConfig) -> None:
             seed_sources(context, config)
             seed_news(context, config)
             seed_quakes(context, config)
+            seed_streams(context, config)
 
 
 def seed_sources(context: Context, config: DevConfig) -> None:
@@ -85,3 +91,19 @@ def seed_quakes(context: Context, config: DevConfig) -> None:
     quakes = parse_quakes(orjson.dumps(build_sample_quakes(config.started_at)))
     with context.database.begin_write() as session:
         replace_quakes(session, quakes)
+
+
+def seed_streams(context: Context, config: DevConfig) -> None:
+    """Store the built-in catalog with every hls_url pointing at the local upstream."""
+    definitions = load_catalog()
+    for definition in definitions:
+        definition.hls_url = HttpUrl(f"{config.upstream_url}/streams/{definition.id}/master.m3u8")
+    with context.database.begin_write() as session:
+        session.execute(delete(StreamRecord))
+        replace_streams(session, definitions, is_custom=True, now=config.started_at)
+        # Each stream starts with the status that its first two probes would give it.
+        session.execute(
+            update(StreamRecord)
+            .where(StreamRecord.id.not_in(FAULTS_BY_STREAM_ID))
+            .values(status=StreamStatus.LIVE)
+        )

@@ -27,12 +27,14 @@ from watchfloor.quakes.router import router as quakes_router
 from watchfloor.reports.router import router as reports_router
 from watchfloor.settings import Settings
 from watchfloor.sources.router import router as sources_router
+from watchfloor.streams.router import router as streams_router
 from watchfloor.tension.router import router as tension_router
 
 ROUTERS = [
     news_router,
     features_router,
     quakes_router,
+    streams_router,
     sources_router,
     credits_router,
     billing_router,

@@ -14,6 +14,7 @@ from watchfloor.news.tasks import prune_news
 from watchfloor.quakes.tasks import refresh_quakes
 from watchfloor.reports.tasks import generate_reports, prune_reports
 from watchfloor.settings import Settings
+from watchfloor.streams.tasks import probe_streams
 from watchfloor.tension.tasks import refresh_tension
 
 DEFAULT_THREAD_COUNT = 16
@@ -28,6 +29,7 @@ def prune_broker(context: Context) -> None:
 TASK_INTERVALS: dict[Callable[..., None], timedelta | None] = {
     poll_sources: timedelta(seconds=5),
     refresh_quakes: timedelta(minutes=2),
+    probe_streams: timedelta(seconds=15),
     prune_news: timedelta(hours=1),
     refresh_tension: timedelta(minutes=1),
     generate_reports: timedelta(seconds=5),

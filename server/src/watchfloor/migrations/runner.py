@@ -3,7 +3,8 @@ from alembic.config import Config
 
 from watchfloor.broker import prepare_broker
 from watchfloor.context import Context
-from watchfloor.sources.catalog import install_catalog
+from watchfloor.sources import catalog as source_catalog
+from watchfloor.streams import catalog as stream_catalog
 
 
 def prepare_storage(context: Context) -> None:
@@ -11,7 +12,8 @@ def prepare_storage(context: Context) -> None:
     upgrade_database(context.settings.database_url)
     prepare_broker(context.settings.broker_url)
     with context.database.begin_write() as session:
-        install_catalog(session, now=context.get_time())
+        source_catalog.install_catalog(session, now=context.get_time())
+        stream_catalog.install_catalog(session, now=context.get_time())
 
 
 def build_alembic_config(database_url: str) -> Config:
