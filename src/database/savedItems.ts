@@ -1,3 +1,4 @@
+import type { SituationReport } from '@/api/reports';
 import type { NewsItem } from '@/api/types';
 
 import type { Database } from './database';
@@ -5,7 +6,8 @@ import type { Database } from './database';
 export const MAX_NOTE_LENGTH = 500;
 
 /** A snapshot keeps the item readable after the server has deleted it. */
-export type SavedContent = { kind: 'news'; snapshot: NewsItem };
+export type SavedContent =
+  { kind: 'news'; snapshot: NewsItem } | { kind: 'report'; snapshot: SituationReport };
 
 export const SAVED_STATES = ['saved', 'archived'] as const;
 export type SavedState = (typeof SAVED_STATES)[number];

@@ -1,6 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { Badge } from '@/components/Badge';
 import { NewsMetaLine } from '@/components/news/NewsMetaLine';
 import { Text } from '@/components/Text';
 import { ThreatBadge } from '@/components/ThreatBadge';
@@ -18,15 +20,23 @@ import type { ItemAction } from './useItemActions';
 /** The part of a saved card that opens the item. It carries the accessibility actions. */
 export function SavedHeadline({ item, actions }: { item: SavedItem; actions: ItemAction[] }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const openArticle = useOpenArticle();
   const savedAgo = t('saved.savedAgo', { timeAgo: formatTimeAgo(item.savedAt, useNow()) });
   const title = getSavedTitle(item);
   const { region } = item.snapshot;
-  const { badge, badgeLabel, openItem } = {
-    badge: <ThreatBadge threat={item.snapshot.threat} />,
-    badgeLabel: t(`common.threats.${item.snapshot.threat}`),
-    openItem: () => openArticle(item.snapshot),
-  };
+  const { badge, badgeLabel, openItem } =
+    item.kind === 'news'
+      ? {
+          badge: <ThreatBadge threat={item.snapshot.threat} />,
+          badgeLabel: t(`common.threats.${item.snapshot.threat}`),
+          openItem: () => openArticle(item.snapshot),
+        }
+      : {
+          badge: <Badge icon="sparkles" color="link" label={t('report.badge')} />,
+          badgeLabel: t('report.badge'),
+          openItem: () => navigation.navigate('Report', { reportId: item.refId }),
+        };
 
   return (
     <Touchable

@@ -1,4 +1,5 @@
-import { buildPickedFile, buildSavedNews } from '@dev/testing/savedFixtures';
+import { READY_REPORT } from '@dev/testing/reportFixtures';
+import { buildPickedFile, buildSavedItem, buildSavedNews } from '@dev/testing/savedFixtures';
 
 import { formatBackup, readBackup } from './backupFile';
 
@@ -35,6 +36,21 @@ test.each([
   ['a 501-character note', buildBackupText({ ...ITEM, note: 'a'.repeat(501) }), 'noteTooLong'],
 ])('%s is rejected with its cause', async (_name, text, code) => {
   await expect(readBackup(buildPickedFile(text))).rejects.toMatchObject({ code });
+});
+
+test('a backup restores a report with its sources', async () => {
+  const text = buildBackupText(buildSavedItem({ kind: 'report', snapshot: READY_REPORT }));
+
+  const [item] = await readBackup(buildPickedFile(text));
+
+  expect(item.snapshot).toEqual(READY_REPORT);
+});
+
+test('the links of a report’s sources are checked too', async () => {
+  const text = buildBackupText(buildSavedItem({ kind: 'report', snapshot: READY_REPORT }));
+  const file = buildPickedFile(text.replace('https://', 'intent://'));
+
+  await expect(readBackup(file)).rejects.toMatchObject({ code: 'invalidLink' });
 });
 
 test('a Latin-1 file is rejected instead of misread', async () => {

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 
+import { SECTION_KINDS } from '@/api/reports';
 import { REGIONS, THREATS } from '@/api/types';
 import { MAX_NOTE_LENGTH, SAVED_STATES } from '@/database/savedItems';
 
@@ -37,6 +38,18 @@ const NewsItemSchema = v.object({
   sourceCount: v.number(),
 });
 
+const ReportSchema = v.object({
+  id: IdSchema,
+  region: v.picklist(REGIONS),
+  status: v.literal('ready'),
+  model: v.string(),
+  createdAt: TimestampSchema,
+  sections: v.array(v.object({ kind: v.picklist(SECTION_KINDS), points: v.array(v.string()) })),
+  sources: v.array(NewsItemSchema),
+  sourceIds: v.array(IdSchema),
+  body: v.string(),
+});
+
 const userEntries = {
   note: v.pipe(v.string(), v.maxLength(MAX_NOTE_LENGTH)),
   state: v.picklist(SAVED_STATES),
@@ -49,6 +62,7 @@ const userEntries = {
 
 export const BackupItemSchema = v.variant('kind', [
   v.object({ kind: v.literal('news'), snapshot: NewsItemSchema, ...userEntries }),
+  v.object({ kind: v.literal('report'), snapshot: ReportSchema, ...userEntries }),
 ]);
 
 export type BackupItem = v.InferOutput<typeof BackupItemSchema>;

@@ -1,6 +1,7 @@
 import '@/i18n';
 
-import { buildSavedNews } from '@dev/testing/savedFixtures';
+import { READY_REPORT } from '@dev/testing/reportFixtures';
+import { buildSavedItem, buildSavedNews } from '@dev/testing/savedFixtures';
 
 import { formatBrief } from './formatBrief';
 import { escapeMarkdown, formatAutolink } from './markdown';
@@ -26,6 +27,18 @@ test('a brief gives each item its citation and note', () => {
     '<https://news.test/port>',
     '> **Note:** Verify\n>\n> \\# today\n',
   ]);
+});
+
+test('a brief gives a report its AI label, sections and numbered sources', () => {
+  const item = buildSavedItem({ kind: 'report', snapshot: READY_REPORT });
+
+  const brief = formatBrief([item], '2027-01-09T12:00:00Z');
+
+  expect(brief).toContain('### Situation report: Asia\n\nAI-written from 2 items');
+  expect(brief).toContain('#### Key actors\n\n- Oman is mediating \\[2\\].');
+  expect(brief).toContain(
+    '\n2. Talks resume · Sample Wire · 9 Jan 2027, 11:58 UTC <https://news.test/2>',
+  );
 });
 
 test.each([

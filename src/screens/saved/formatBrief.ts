@@ -1,7 +1,9 @@
 import { t } from 'i18next';
 
+import type { SituationReport } from '@/api/reports';
 import type { NewsItem } from '@/api/types';
 import { SAVED_STATES, type SavedItem } from '@/database/savedItems';
+import { formatReportByline } from '@/utils/reports';
 import { joinDetails } from '@/utils/text';
 import { formatUtcDateTime } from '@/utils/time';
 
@@ -19,10 +21,27 @@ function formatNewsBlocks(item: NewsItem): string[] {
   return [escapeMarkdown(details), escapeMarkdown(item.summary), formatAutolink(item.url)];
 }
 
+function formatReportBlocks(report: SituationReport): string[] {
+  const sectionBlocks = report.sections.flatMap(({ kind, points }) => [
+    `#### ${t(`report.sections.${kind}`)}`,
+    points.map((point) => `- ${escapeMarkdown(point)}`).join('\n'),
+  ]);
+  const sourceLines = report.sources.map(({ title, source, publishedAt, url }, index) => {
+    const details = joinDetails(title, source, formatUtcDateTime(publishedAt));
+    return `${index + 1}. ${escapeMarkdown(details)} ${formatAutolink(url)}`;
+  });
+  return [
+    formatReportByline(report),
+    ...sectionBlocks,
+    `#### ${t('report.sources')}`,
+    sourceLines.join('\n'),
+  ];
+}
+
 function formatItemBlocks(item: SavedItem): string[] {
   return [
     `### ${escapeMarkdown(getSavedTitle(item))}`,
-    ...formatNewsBlocks(item.snapshot),
+    ...(item.kind === 'news' ? formatNewsBlocks(item.snapshot) : formatReportBlocks(item.snapshot)),
     item.note.trim() && formatBlockquote(t('saved.note.title'), item.note),
   ];
 }

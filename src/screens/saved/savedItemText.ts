@@ -1,13 +1,19 @@
-import type { SavedItem } from '@/database/savedItems';
+import { t } from 'i18next';
 
-export function getSavedTitle(item: SavedItem): string {
-  return item.snapshot.title;
+import type { SavedItem } from '@/database/savedItems';
+import { getReportTitle } from '@/utils/reports';
+
+export function getSavedTitle({ kind, snapshot }: SavedItem): string {
+  return kind === 'news' ? snapshot.title : getReportTitle(snapshot);
 }
 
-export function getSavedByline(item: SavedItem): string {
-  return item.snapshot.source;
+export function getSavedByline({ kind, snapshot }: SavedItem): string {
+  return kind === 'news'
+    ? snapshot.source
+    : t('common.sourceCount', { count: snapshot.sources.length });
 }
 
 export function getSearchableText(item: SavedItem): string {
-  return [getSavedTitle(item), item.snapshot.summary, item.snapshot.source, item.note].join(' ');
+  const body = item.kind === 'news' ? item.snapshot.summary : item.snapshot.body;
+  return [getSavedTitle(item), getSavedByline(item), body, item.note].join(' ');
 }
