@@ -1,4 +1,5 @@
 import { NewsScenarios } from './NewsScenarios';
+import { ReportScenarios } from './ReportScenarios';
 import { SettingSelect } from './SettingSelect';
 import { StoreScenarios } from './StoreScenarios';
 import { connectionSetting } from '../fakes/browserNetwork';
@@ -10,6 +11,7 @@ export function ScenarioPanel({ onReinstall }: { onReinstall: () => void }) {
       <p>These controls drive the development fakes. They are not part of the app.</p>
       <NewsScenarios />
       <StoreScenarios />
+      <ReportScenarios />
       <fieldset>
         <legend>Phone</legend>
         <SettingSelect label="Connection" setting={connectionSetting} />

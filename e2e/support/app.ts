@@ -53,7 +53,9 @@ export async function swipeElement(target: Locator, distance: { x?: number; y?: 
     const type = step === 0 ? 'touchStart' : 'touchMove';
     await session.send('Input.dispatchTouchEvent', { type, touchPoints: [{ x, y }] });
   }
-  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  // A later timestamp lifts the finger at rest. Chromium drops the first tap after a fling.
+  const timestamp = Date.now() / 1000 + 0.1;
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [], timestamp });
 }
 
 /** Writes screenshots/<project>/<name>.png once two consecutive frames are equal. */

@@ -4,6 +4,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { ArticleScreen } from '@/screens/article/ArticleScreen';
 import { BrowserScreen } from '@/screens/article/BrowserScreen';
 import { PaywallScreen } from '@/screens/paywall/PaywallScreen';
+import { ReportScreen } from '@/screens/report/ReportScreen';
 import { NoteScreen } from '@/screens/saved/NoteScreen';
 import { DataSourcesScreen } from '@/screens/settings/DataSourcesScreen';
 import { LegalScreen } from '@/screens/settings/LegalScreen';
@@ -29,6 +30,7 @@ export function RootStack() {
       <Stack.Screen name="Watchlist" component={WatchlistScreen} />
       <Stack.Screen name="PairDetail" component={PairDetailScreen} />
       <Stack.Screen name="Note" component={NoteScreen} />
+      <Stack.Screen name="Report" component={ReportScreen} />
       <Stack.Screen name="Paywall" component={PaywallScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Screen name="DataSources" component={DataSourcesScreen} />

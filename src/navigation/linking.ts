@@ -22,6 +22,8 @@ export const linking: LinkingOptions<RootStackParamList> = {
       Watchlist: 'watchlist',
       PairDetail: 'tension/:pairId',
       Note: 'saved/:savedItemId/note',
+      // `region` is dropped, so that opening a link never spends a report.
+      Report: { path: 'reports/:reportId?', parse: { region: () => undefined } },
       Paywall: 'pro',
       Settings: 'settings',
       DataSources: 'settings/sources',

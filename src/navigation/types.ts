@@ -2,6 +2,8 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
 
+import type { Region } from '@/api/types';
+
 export type TabParamList = {
   /** With `newsId`, the map opens on that item's location. */
   Map: { newsId?: string } | undefined;
@@ -18,6 +20,8 @@ export type RootStackParamList = {
   Watchlist: undefined;
   PairDetail: { pairId: string };
   Note: { savedItemId: string };
+  /** `reportId` opens a report and `region` starts one. With neither, it asks for a region. */
+  Report: { reportId?: string; region?: Region } | undefined;
   Paywall: undefined;
   Settings: undefined;
   DataSources: undefined;

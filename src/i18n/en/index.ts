@@ -5,6 +5,7 @@ export { feed } from './feed';
 export { legal } from './legal';
 export { paywall } from './paywall';
 export { ratings } from './ratings';
+export { report } from './report';
 export { saved } from './saved';
 export { saving } from './saving';
 export { settings } from './settings';

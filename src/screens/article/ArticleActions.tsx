@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { NewsItem } from '@/api/types';
 import { ActionBar } from '@/components/ActionBar';
 import { Button } from '@/components/Button';
+import { GenerateReportButton } from '@/components/GenerateReportButton';
 import { useSaveToggle } from '@/hooks/useSaveToggle';
 import { spacing } from '@/theme';
 
@@ -31,6 +32,9 @@ export function ArticleActions({ item }: { item: NewsItem }) {
           style={styles.button}
         />
       </View>
+      <GenerateReportButton
+        onGenerate={() => navigation.navigate('Report', { region: item.region ?? undefined })}
+      />
     </ActionBar>
   );
 }
