@@ -9,6 +9,8 @@ from pathlib import Path
 from pydantic import HttpUrl
 
 from dev.purchase_verifier import DevPurchaseVerifier
+from dev.push_sender import RecordingPushSender
+from watchfloor.alerts.schemas import PushProvider
 from watchfloor.context import Context
 from watchfloor.dependencies import Dependencies, create_dependencies
 from watchfloor.fetching.fetcher import Fetcher
@@ -65,6 +67,7 @@ def build_dependencies(config: DevConfig, settings: Settings) -> Dependencies:
         dependencies,
         fetcher=dependencies.fetcher if config.is_live else _create_upstream_fetcher(config),
         app_store=DevPurchaseVerifier(),
+        push_senders=dict.fromkeys(PushProvider, RecordingPushSender(config.upstream_url)),
     )
 
 

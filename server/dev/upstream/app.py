@@ -3,7 +3,7 @@
 from fastapi import FastAPI
 
 from dev.config import DevConfig, create_dev_context
-from dev.upstream import news, quakes, reports, streams
+from dev.upstream import news, pushes, quakes, reports, streams
 from watchfloor.api.errors import register_error_handlers
 
 
@@ -12,6 +12,7 @@ def create_upstream_app(config: DevConfig) -> FastAPI:
     app = FastAPI(title="Watchfloor development upstream")
     register_error_handlers(app)
     app.include_router(news.create_router(config, context))
+    app.include_router(pushes.create_router(context))
     app.include_router(quakes.create_router(config))
     app.include_router(reports.create_router())
     app.include_router(streams.create_router(context.get_time))

@@ -8,6 +8,7 @@ from importlib.metadata import version
 from fastapi import FastAPI
 from fastapi.middleware.gzip import GZipMiddleware
 
+from watchfloor.alerts.router import router as alerts_router
 from watchfloor.api.body_limit import BodyLimitMiddleware
 from watchfloor.api.errors import ErrorResponse, register_error_handlers
 from watchfloor.api.rate_limit import RateLimitMiddleware
@@ -40,6 +41,7 @@ ROUTERS = [
     billing_router,
     tension_router,
     reports_router,
+    alerts_router,
     live_router,
     health_router,
 ]

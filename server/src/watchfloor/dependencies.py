@@ -1,9 +1,12 @@
 """The outermost edges of the server. An entry point builds them and passes them in."""
 
-from collections.abc import Callable
+from collections.abc import Callable, Mapping
 from dataclasses import dataclass
 from datetime import UTC, datetime
 
+from watchfloor.alerts.push import PushSender
+from watchfloor.alerts.schemas import PushProvider
+from watchfloor.alerts.senders import create_push_senders
 from watchfloor.billing.app_store import AppStoreVerifier
 from watchfloor.billing.google_play import GooglePlayClient, create_google_play_client
 from watchfloor.broker import CeleryTaskQueue, TaskQueue
@@ -21,6 +24,7 @@ class Dependencies:
     app_store: AppStoreVerifier
     google_play: GooglePlayClient | None
     chat_client: ChatClient | None
+    push_senders: Mapping[PushProvider, PushSender]
 
 
 def create_dependencies(settings: Settings) -> Dependencies:
@@ -32,4 +36,5 @@ def create_dependencies(settings: Settings) -> Dependencies:
         app_store=AppStoreVerifier(app_apple_id=settings.app_store_app_id),
         google_play=create_google_play_client(settings.google_play_key_path),
         chat_client=create_chat_client(settings),
+        push_senders=create_push_senders(settings),
     )

@@ -25,9 +25,24 @@ class Settings(BaseSettings):
     report_model_name: str = ""
     report_model_api_key: SecretStr | None = None
     report_model_timeout_seconds: float = Field(default=60, gt=0, le=240)
+    # The .p8 key of an Apple developer team. Without it, iOS devices get no alerts.
+    apns_key_path: FilePath | None = None
+    apns_key_id: str = ""
+    apns_team_id: str = ""
+    apns_url: str = "https://api.push.apple.com"
+    apns_sandbox_url: str = "https://api.sandbox.push.apple.com"
+    # The JSON key of a Firebase service account. Without it, Android devices get no alerts.
+    fcm_key_path: FilePath | None = None
+    fcm_url: str = "https://fcm.googleapis.com"
 
     @model_validator(mode="after")
     def check_report_model_name(self) -> Self:
         if self.report_model_url and not self.report_model_name:
             raise ValueError("REPORT_MODEL_NAME is required when REPORT_MODEL_URL is set")
+        return self
+
+    @model_validator(mode="after")
+    def check_apns_ids(self) -> Self:
+        if self.apns_key_path and not (self.apns_key_id and self.apns_team_id):
+            raise ValueError("APNS_KEY_ID and APNS_TEAM_ID are required when APNS_KEY_PATH is set")
         return self

@@ -5,6 +5,7 @@ from datetime import timedelta
 
 from celery import Celery
 
+from watchfloor.alerts.tasks import prune_alerts, queue_alerts, send_pushes
 from watchfloor.billing.tasks import recheck_play_subscriptions
 from watchfloor.broker import create_celery_client, delete_consumed_messages, get_task_name
 from watchfloor.context import Context
@@ -34,6 +35,9 @@ TASK_INTERVALS: dict[Callable[..., None], timedelta | None] = {
     refresh_tension: timedelta(minutes=1),
     generate_reports: timedelta(seconds=5),
     prune_reports: timedelta(hours=1),
+    queue_alerts: timedelta(seconds=5),
+    send_pushes: timedelta(seconds=5),
+    prune_alerts: timedelta(hours=1),
     prune_broker: timedelta(minutes=10),
     recheck_play_subscriptions: timedelta(minutes=1),
 }

@@ -5,6 +5,8 @@ from http import HTTPStatus
 
 import structlog
 
+from watchfloor.alerts.fan_out import insert_alerts
+from watchfloor.alerts.tasks import queue_alerts
 from watchfloor.context import Context
 from watchfloor.fetching.fetcher import Document
 from watchfloor.ingestion import intervals
@@ -89,11 +91,15 @@ def _ingest_document(context: Context, claimed_source: SourceRecord, document: D
             return
         is_first_fetch = source.last_success_at is None
         batch = transaction.store_entries({source.id: entries})
+        alert_candidates = [] if is_first_fetch else batch.added_items + batch.reclassified_items
+        alert_count = insert_alerts(transaction.session, alert_candidates, now=now)
         source.etag = document.headers.get("ETag")
         source.last_modified = document.headers.get("Last-Modified")
         if document.has_moved_permanently:
             source.redirect_url = document.url
         _record_success(context, source, document)
+    if alert_count:
+        context.enqueue_task(queue_alerts)
     affects_scores = batch.updated_items or any(map(is_scored_item, batch.added_items))
     # All sources have their first fetch together, so poll_sources scores those once.
     if affects_scores and not is_first_fetch:

@@ -30,6 +30,8 @@ class StoredBatch:
     added_items: list[NewsItemRecord] = field(default_factory=list)
     # Items whose title or summary changed, which were classified again.
     updated_items: list[NewsItemRecord] = field(default_factory=list)
+    # The updated items whose threat, region or countries changed.
+    reclassified_items: list[NewsItemRecord] = field(default_factory=list)
 
 
 @dataclass(frozen=True)
@@ -58,8 +60,11 @@ class IngestionTransaction:
                 batch.added_items.append(item)
             # Two feeds can word one article differently, so only its own source may edit it.
             elif item.source_id == source_id and _is_edited(item, entry):
+                previous_classification = (item.threat, item.region, set(item.countries))
                 _set_classified_text(item, entry)
                 batch.updated_items.append(item)
+                if (item.threat, item.region, set(item.countries)) != previous_classification:
+                    batch.reclassified_items.append(item)
 
         if batch.added_items:
             self.story_assigner.insert_with_stories(self.session, batch.added_items, now=self.now)
