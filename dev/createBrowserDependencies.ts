@@ -6,7 +6,7 @@ import { browserNetwork } from './fakes/browserNetwork';
 import { browserSecureStore } from './fakes/browserSecureStore';
 import { browserSharing } from './fakes/browserSharing';
 import { IframeWebView } from './fakes/IframeWebView';
-import { leafletMapPrimitives } from './fakes/map';
+import { createBrowserTileStore, leafletMapPrimitives } from './fakes/map';
 import { browserStore } from './fakes/store/browserStore';
 import { API_URL } from './preview/serverUrls';
 
@@ -19,6 +19,7 @@ export function createBrowserDependencies(): AppDependencies {
     sharing: browserSharing,
     storeBilling: browserStore,
     mapPrimitives: leafletMapPrimitives,
+    tileStore: createBrowserTileStore(),
     WebView: IframeWebView,
   };
 }

@@ -2,6 +2,7 @@ import type { Database } from '@/database/database';
 import type { MapPrimitives } from '@/device/mapPrimitives.types';
 import type { Network } from '@/device/network.types';
 import type { Sharing } from '@/device/sharing.types';
+import type { TileStore } from '@/device/tileStore.types';
 import type { AppWebView } from '@/device/webView.types';
 import { createRequiredContext } from '@/utils/createRequiredContext';
 
@@ -21,6 +22,7 @@ export interface AppDependencies {
   sharing: Sharing;
   storeBilling: StoreBilling;
   mapPrimitives: MapPrimitives;
+  tileStore: TileStore;
   WebView: AppWebView;
 }
 

@@ -30,6 +30,7 @@ function createTestDependencies(server: FakeServer): Omit<AppDependencies, 'stor
       pickFile: jest.fn(async () => null),
     },
     mapPrimitives: deviceMapPrimitives,
+    tileStore: { prepareTiles: async (themeName) => `file:///tiles/${themeName}/{z}-{x}-{y}.png` },
     WebView: DeviceWebView,
   };
 }

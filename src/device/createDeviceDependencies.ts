@@ -7,6 +7,7 @@ import { DeviceWebView } from './DeviceWebView';
 import { deviceMapPrimitives } from './mapPrimitives';
 import { createDeviceNetwork } from './network';
 import { deviceSharing } from './sharing';
+import { createDeviceTileStore } from './tileStore';
 import { requireStoreBilling } from '../../modules/store-billing';
 
 export function createDeviceDependencies(apiUrl: string): AppDependencies {
@@ -18,6 +19,7 @@ export function createDeviceDependencies(apiUrl: string): AppDependencies {
     sharing: deviceSharing,
     storeBilling: requireStoreBilling(),
     mapPrimitives: deviceMapPrimitives,
+    tileStore: createDeviceTileStore(),
     WebView: DeviceWebView,
   };
 }

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
 import { FeedScreen } from '@/screens/feed/FeedScreen';
+import { MapScreen } from '@/screens/map/MapScreen';
 import { SavedScreen } from '@/screens/saved/SavedScreen';
 import { TensionScreen } from '@/screens/tension/TensionScreen';
 
@@ -15,6 +16,7 @@ export function TabNavigator() {
       screenOptions={{ headerShown: false }}
       tabBar={(props) => <FloatingTabBar {...props} />}
     >
+      <Tabs.Screen name="Map" component={MapScreen} />
       <Tabs.Screen name="Feed" component={FeedScreen} />
       <Tabs.Screen name="Tension" component={TensionScreen} />
       <Tabs.Screen name="Saved" component={SavedScreen} />

@@ -3,6 +3,7 @@ import { t } from 'i18next';
 import type { Database } from '@/database/database';
 import { persistStore } from '@/database/storePersistence';
 import { advanceLease, useEntitlementStore } from '@/stores/entitlementStore';
+import { useLayerStore } from '@/stores/layerStore';
 import { usePreferencesStore } from '@/stores/preferencesStore';
 import { useReadingStore } from '@/stores/readingStore';
 import { useWatchlistStore } from '@/stores/watchlistStore';
@@ -14,6 +15,7 @@ export async function restoreStores(database: Database): Promise<void> {
 
   await Promise.all([
     persistStore({ ...options, name: 'entitlement', store: useEntitlementStore }),
+    persistStore({ ...options, name: 'layers', store: useLayerStore }),
     persistStore({ ...options, name: 'preferences', store: usePreferencesStore }),
     persistStore({ ...options, name: 'reading', store: useReadingStore }),
     persistStore({ ...options, name: 'watchlist', store: useWatchlistStore }),

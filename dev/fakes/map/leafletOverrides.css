@@ -11,6 +11,11 @@
   outline: none;
 }
 
+/* Leaflet raises every SVG in its panes, which would cover a marker's other children. */
+.map-view .map-marker svg {
+  z-index: auto;
+}
+
 .map-view .map-marker {
   width: max-content;
 }

@@ -3,6 +3,7 @@ export { common } from './common';
 export { dataSources } from './dataSources';
 export { feed } from './feed';
 export { legal } from './legal';
+export { map } from './map';
 export { paywall } from './paywall';
 export { ratings } from './ratings';
 export { report } from './report';

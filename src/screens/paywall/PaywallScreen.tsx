@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
+import { StatusBarScrim } from '@/components/StatusBarScrim';
 import { SubscriptionCard } from '@/components/SubscriptionCard';
 import { TextButton } from '@/components/TextButton';
 import { useSafeBottom } from '@/hooks/useBottomInset';
@@ -14,7 +15,6 @@ import { createStyleHook, spacing } from '@/theme';
 import { BenefitList } from './BenefitList';
 import { PaywallHeader } from './PaywallHeader';
 import { PlanPicker } from './PlanPicker';
-import { StatusBarScrim } from './StatusBarScrim';
 import { type CheckoutStatus, useCheckout } from './useCheckout';
 
 function getConfirmationKey(status: CheckoutStatus): 'alreadyPro' | 'restored' | 'purchased' {

@@ -1,0 +1,48 @@
+import type { Layer } from '@/api/features';
+
+import { palettes, type ThemeName } from './colors';
+import { useThemeName } from './useTheme';
+
+type LayerPalette = Record<Layer, string>;
+
+const layerPalettes: Record<ThemeName, LayerPalette> = {
+  dark: {
+    conflict: '#F05252',
+    base: '#60A5FA',
+    chokepoint: '#2DD4BF',
+    quake: '#FBBF24',
+    nuclear: '#A3E635',
+    pipeline: '#FB923C',
+    cable: '#22D3EE',
+    cyber: '#C084FC',
+    movement: '#F472B6',
+    energy: '#FDE047',
+  },
+  light: {
+    conflict: '#E03E3E',
+    base: '#2563EB',
+    chokepoint: '#0F766E',
+    quake: '#B7791F',
+    nuclear: '#4D7C0F',
+    pipeline: '#DD6B14',
+    cable: '#0E7490',
+    cyber: '#9333EA',
+    movement: '#DB2777',
+    energy: '#A16207',
+  },
+};
+
+/** A marker has a dark fill in both themes, so it always uses the bright colours. */
+export const markerColors = {
+  ...layerPalettes.dark,
+  critical: '#EF4444',
+  high: '#F97316',
+  medium: palettes.dark.medium,
+  low: palettes.dark.low,
+  fill: palettes.dark.background,
+  foreground: palettes.dark.textPrimary,
+};
+
+export function useLayerColors(): LayerPalette {
+  return layerPalettes[useThemeName()];
+}
