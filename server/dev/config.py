@@ -6,7 +6,7 @@ from datetime import datetime
 from ipaddress import ip_address
 from pathlib import Path
 
-from pydantic import HttpUrl
+from pydantic import HttpUrl, SecretStr
 
 from dev.purchase_verifier import DevPurchaseVerifier
 from dev.push_sender import RecordingPushSender
@@ -15,6 +15,8 @@ from watchfloor.context import Context
 from watchfloor.dependencies import Dependencies, create_dependencies
 from watchfloor.fetching.fetcher import Fetcher
 from watchfloor.settings import Settings
+
+ADMIN_TOKEN = "watchfloor-development-admin-token"
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -50,6 +52,7 @@ def build_settings(config: DevConfig) -> Settings:
     settings = Settings(
         database_url=f"sqlite:///{file_stem}.db",
         broker_url=f"sqla+sqlite:///{file_stem}-broker.db",
+        admin_token=SecretStr(ADMIN_TOKEN),
     )
     if settings.report_model_url is None:
         model_url = HttpUrl(f"{config.upstream_url}/v1")

@@ -8,6 +8,7 @@ from importlib.metadata import version
 from fastapi import FastAPI
 from fastapi.middleware.gzip import GZipMiddleware
 
+from watchfloor.admin.router import router as admin_router
 from watchfloor.alerts.router import router as alerts_router
 from watchfloor.api.body_limit import BodyLimitMiddleware
 from watchfloor.api.errors import ErrorResponse, register_error_handlers
@@ -44,6 +45,7 @@ ROUTERS = [
     alerts_router,
     live_router,
     health_router,
+    admin_router,
 ]
 
 

@@ -1,8 +1,8 @@
 """Operator configuration. Each field is read from the environment variable of the same name."""
 
-from typing import Self
+from typing import Literal, Self
 
-from pydantic import Field, FilePath, HttpUrl, PositiveInt, SecretStr, model_validator
+from pydantic import EmailStr, Field, FilePath, HttpUrl, PositiveInt, SecretStr, model_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 
@@ -34,6 +34,22 @@ class Settings(BaseSettings):
     # The JSON key of a Firebase service account. Without it, Android devices get no alerts.
     fcm_key_path: FilePath | None = None
     fcm_url: str = "https://fcm.googleapis.com"
+    # The bearer token of the /admin routes. Without it, they are off.
+    admin_token: SecretStr | None = Field(default=None, min_length=32)
+    # The recipient of incident mail. Without it, incidents are only logged.
+    operator_email: EmailStr | None = None
+    smtp_host: str = ""
+    smtp_port: PositiveInt = 587
+    smtp_security: Literal["starttls", "tls", "none"] = "starttls"
+    smtp_username: str = ""
+    smtp_password: SecretStr = SecretStr("")
+    smtp_sender: EmailStr | None = None
+
+    @model_validator(mode="after")
+    def check_smtp_host(self) -> Self:
+        if self.operator_email and not self.smtp_host:
+            raise ValueError("SMTP_HOST is required when OPERATOR_EMAIL is set")
+        return self
 
     @model_validator(mode="after")
     def check_report_model_name(self) -> Self:

@@ -19,8 +19,6 @@ from watchfloor.live.service import VersionReader
 
 MAX_ENTRY_COUNT = 256
 
-BodyLoader = Callable[[Session], BaseModel]
-
 
 @dataclass(frozen=True)
 class CachedBody:
@@ -32,6 +30,10 @@ class CachedBody:
 @dataclass(frozen=True)
 class CacheEntry(CachedBody):
     version: int
+
+
+# A loader that computes its own ETag returns a CachedBody.
+BodyLoader = Callable[[Session], BaseModel | CachedBody]
 
 
 class ResponseCache:
@@ -71,7 +73,10 @@ class ResponseCache:
 
     def _load_entry(self, version: int, load_body: BodyLoader) -> CacheEntry:
         with self._database.begin_read() as session:
-            body = load_body(session).model_dump_json().encode()
+            content = load_body(session)
+        if isinstance(content, CachedBody):
+            return CacheEntry(content.etag, content.body, content.gzip_body, version)
+        body = content.model_dump_json().encode()
         etag = f'W/"{hashlib.sha256(body).hexdigest()[:20]}"'
         return CacheEntry(etag, body, gzip.compress(body, compresslevel=6), version)
 

@@ -4,8 +4,6 @@ from collections.abc import Sequence
 from datetime import UTC, datetime, time
 from functools import cache
 
-from pydantic import TypeAdapter
-
 from watchfloor.features.catalog import Catalog, load_catalog, load_generated_geometries
 from watchfloor.features.entries import (
     CableEntry,
@@ -18,12 +16,10 @@ from watchfloor.features.geojson import Geometry, Point
 from watchfloor.features.geometry import normalize_route
 from watchfloor.features.layers import FREE_LAYERS, Layer
 from watchfloor.features.proximity import derive_proximity_fields
-from watchfloor.features.schemas import CableLanding, MapFeature, VulnerabilityParts
-from watchfloor.features.vulnerability import score_chokepoints, score_conflicts, score_redundancy
+from watchfloor.features.schemas import FEATURE_ADAPTER, CableLanding, MapFeature
+from watchfloor.features.vulnerability import score_landings
 
 UNCHECKED_SOURCE = "Model-compiled, unchecked"
-
-_FEATURE_ADAPTER: TypeAdapter[MapFeature] = TypeAdapter(MapFeature)
 
 
 @cache
@@ -37,7 +33,7 @@ def load_builtin_features() -> Sequence[MapFeature]:
 def _build_layer(catalog: Catalog, layer: Layer) -> list[MapFeature]:
     layer_file = catalog.get_layer_file(layer)
     return [
-        _FEATURE_ADAPTER.validate_python(
+        FEATURE_ADAPTER.validate_python(
             {
                 **dict(entry),
                 **_build_derived_fields(catalog, entry),
@@ -78,20 +74,11 @@ def _build_derived_fields(catalog: Catalog, entry: Entry) -> dict[str, object]:
         case ChokepointEntry():
             return {"nearby_cables": [], "nearby_pipelines": []}
         case CableEntry():
-            landings = [catalog.landings[key] for key in entry.landing_keys]
-            redundancy = score_redundancy(
-                country_codes=[landing.country_code for landing in landings],
-                cable_counts=catalog.cable_counts,
-            )
+            landings = [
+                CableLanding.model_validate(catalog.landings[key]) for key in entry.landing_keys
+            ]
             return {
-                "landings": [
-                    CableLanding(name=landing.name, country_code=landing.country_code)
-                    for landing in landings
-                ],
-                "vulnerability_parts": VulnerabilityParts(
-                    chokepoints=score_chokepoints(0),
-                    conflicts=score_conflicts(0),
-                    redundancy=redundancy,
-                ),
+                "landings": landings,
+                "vulnerability_parts": score_landings(landings, catalog.cable_counts),
             }
     return {}

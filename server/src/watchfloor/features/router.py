@@ -1,14 +1,13 @@
-from functools import cache, partial
+from functools import partial
 
 from fastapi import APIRouter, Depends, Request, Response
 
 from watchfloor.api.injection import ContextDependency, ResponseCacheDependency
-from watchfloor.api.response_cache import CachedBody, build_response
 from watchfloor.billing.access import IsPro, require_pro
-from watchfloor.features.builtin import load_builtin_features
 from watchfloor.features.bundle import serialize_bundle
 from watchfloor.features.movements import list_reported_movements
 from watchfloor.features.schemas import FeatureBundle, MovementList
+from watchfloor.features.service import load_features
 from watchfloor.live.schemas import Resource
 
 router = APIRouter(tags=["features"])
@@ -19,9 +18,16 @@ router = APIRouter(tags=["features"])
     response_model=FeatureBundle,
     responses={304: {"description": "If-None-Match holds the current version."}},
 )
-def get_feature_bundle(request: Request, is_pro: IsPro) -> Response:
+async def get_feature_bundle(
+    request: Request, is_pro: IsPro, response_cache: ResponseCacheDependency
+) -> Response:
     """Return the layers that the install may see. Send If-None-Match: W/"<version>" for a 304."""
-    return build_response(request, _load_bundle(is_pro=is_pro))
+    return await response_cache.get_response(
+        request,
+        resource=Resource.FEATURES,
+        key=is_pro,
+        load_body=lambda session: serialize_bundle(load_features(session), is_pro=is_pro),
+    )
 
 
 @router.get("/features/movements", response_model=MovementList, dependencies=[Depends(require_pro)])
@@ -36,8 +42,3 @@ async def list_movements(
         key=("movements", minute),
         load_body=partial(list_reported_movements, now=minute),
     )
-
-
-@cache
-def _load_bundle(*, is_pro: bool) -> CachedBody:
-    return serialize_bundle(load_builtin_features(), is_pro=is_pro)

@@ -3,7 +3,7 @@
 from datetime import date
 from typing import Annotated, Literal
 
-from pydantic import AwareDatetime, Field, computed_field
+from pydantic import AwareDatetime, Field, TypeAdapter, computed_field
 from typing_extensions import TypeAliasType
 
 from watchfloor.api.schemas import ApiSchema
@@ -130,6 +130,7 @@ MapFeature = TypeAliasType(
         Field(discriminator="layer"),
     ],
 )
+FEATURE_ADAPTER: TypeAdapter[MapFeature] = TypeAdapter(MapFeature)
 
 
 class FeatureBundle(ApiSchema):

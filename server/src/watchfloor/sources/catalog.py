@@ -6,19 +6,23 @@ from datetime import datetime
 from importlib.resources import files
 from typing import Annotated
 
-from pydantic import BaseModel, BeforeValidator, Field, HttpUrl
+from pydantic import BaseModel, BeforeValidator, HttpUrl
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from watchfloor.enums import Ownership, Region
+from watchfloor.features.attributes import Label
+from watchfloor.live.schemas import Resource
+from watchfloor.live.service import mark_resource_changed
+from watchfloor.news.storage import lock_news
 from watchfloor.sources.models import SourceRecord
 from watchfloor.sources.service import list_enabled_sources
 
 
 class SourceDefinition(BaseModel):
-    id: str = Field(min_length=1)
-    name: str = Field(min_length=1)
-    publisher: str = Field(min_length=1)
+    id: Label
+    name: Label
+    publisher: Label
     ownership: Ownership
     region: Annotated[Region | None, BeforeValidator(lambda value: value or None)]
     url: HttpUrl
@@ -39,6 +43,7 @@ def replace_sources(
     session: Session, definitions: Sequence[SourceDefinition], *, is_custom: bool, now: datetime
 ) -> None:
     """Enable exactly the given sources. One whose url is unchanged keeps its polling state."""
+    lock_news(session)
     sources_by_id = {source.id: source for source in session.scalars(select(SourceRecord))}
     for source in sources_by_id.values():
         source.is_enabled = False
@@ -53,6 +58,8 @@ def replace_sources(
         if source.url != str(definition.url):
             _reset_polling(source, definition.url, now)
         session.add(source)
+    # Each news item shows its source's name, publisher and ownership.
+    mark_resource_changed(session, Resource.NEWS)
 
 
 def _reset_polling(source: SourceRecord, url: HttpUrl, now: datetime) -> None:

@@ -1,0 +1,5 @@
+from watchfloor.api.schemas import ApiSchema
+
+
+class UploadResult(ApiSchema):
+    entry_count: int
