@@ -25,6 +25,7 @@ export const paywall = {
   pricePerMonth: '{{price}} a month',
   saving: 'save {{percent}}%',
   cancelAnyTime: 'Cancel any time',
+  loadingPlans: 'Loading plans…',
   purchasing: 'Waiting for the store…',
   restore: 'Restore',
   restoring: 'Restoring…',

@@ -6,6 +6,8 @@ import { ProBadge } from '@/components/ProBadge';
 import { Text } from '@/components/Text';
 import { applyOpacity, spacing, useColors } from '@/theme';
 
+import { MapIllustration } from './MapIllustration';
+
 /** The map takes the window height that the rest of the paywall leaves, within these limits. */
 const OTHER_CONTENT_HEIGHT = 590;
 const MIN_MAP_HEIGHT = 130;
@@ -19,8 +21,8 @@ export function PaywallHeader() {
   return (
     <View>
       <View aria-hidden>
-        <View
-          style={{ height: Math.min(MAX_MAP_HEIGHT, Math.max(MIN_MAP_HEIGHT, availableHeight)) }}
+        <MapIllustration
+          height={Math.min(MAX_MAP_HEIGHT, Math.max(MIN_MAP_HEIGHT, availableHeight))}
         />
         <LinearGradient
           colors={[applyOpacity(background, 0), background]}

@@ -2,20 +2,22 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { ActionBar } from '@/components/ActionBar';
 import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
 import { StatusBarScrim } from '@/components/StatusBarScrim';
 import { SubscriptionCard } from '@/components/SubscriptionCard';
 import { TextButton } from '@/components/TextButton';
-import { useSafeBottom } from '@/hooks/useBottomInset';
 import { useEntitlement } from '@/hooks/useEntitlement';
 import type { RootScreenProps } from '@/navigation/types';
 import { createStyleHook, spacing } from '@/theme';
 
 import { BenefitList } from './BenefitList';
+import { CheckoutActions } from './CheckoutActions';
 import { PaywallHeader } from './PaywallHeader';
 import { PlanPicker } from './PlanPicker';
 import { type CheckoutStatus, useCheckout } from './useCheckout';
+import { usePlanSelection } from './usePlanSelection';
 
 function getConfirmationKey(status: CheckoutStatus): 'alreadyPro' | 'restored' | 'purchased' {
   if (status === 'idle') return 'alreadyPro';
@@ -26,40 +28,48 @@ export function PaywallScreen({ navigation }: RootScreenProps<'Paywall'>) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const paddingBottom = useSafeBottom();
   const entitlement = useEntitlement();
+  const selection = usePlanSelection();
   const checkout = useCheckout();
 
   return (
     <View style={[styles.screen, { paddingLeft: insets.left, paddingRight: insets.right }]}>
-      <ScrollView contentContainerStyle={[styles.scrollContent, { paddingBottom }]}>
+      <ScrollView>
         <PaywallHeader />
         <View style={styles.body}>
-          <BenefitList />
-          {entitlement?.pro ? (
-            <>
-              <SubscriptionCard
-                title={t(`paywall.confirmations.${getConfirmationKey(checkout.status)}`)}
-                entitlement={entitlement}
-              />
-              <Button label={t('paywall.continue')} onPress={navigation.goBack} />
-            </>
-          ) : (
-            <PlanPicker checkout={checkout} />
+          {entitlement?.pro && (
+            <SubscriptionCard
+              title={t(`paywall.confirmations.${getConfirmationKey(checkout.status)}`)}
+              entitlement={entitlement}
+            />
           )}
+          <BenefitList />
+          {!entitlement?.pro && <PlanPicker selection={selection} isDisabled={checkout.isBusy} />}
         </View>
-        <View style={styles.links}>
-          {!entitlement?.pro && (
+      </ScrollView>
+
+      {entitlement?.pro ? (
+        <ActionBar>
+          <Button label={t('paywall.continue')} onPress={navigation.goBack} />
+        </ActionBar>
+      ) : (
+        <ActionBar>
+          <CheckoutActions selection={selection} checkout={checkout} />
+          <View style={styles.links}>
             <TextButton
               label={t(checkout.status === 'restoring' ? 'paywall.restoring' : 'paywall.restore')}
               isDisabled={checkout.isBusy}
               onPress={checkout.restore}
             />
-          )}
-          <TextButton label={t('paywall.terms')} onPress={() => navigation.navigate('Terms')} />
-          <TextButton label={t('paywall.privacy')} onPress={() => navigation.navigate('Privacy')} />
-        </View>
-      </ScrollView>
+            <TextButton label={t('paywall.terms')} onPress={() => navigation.navigate('Terms')} />
+            <TextButton
+              label={t('paywall.privacy')}
+              onPress={() => navigation.navigate('Privacy')}
+            />
+          </View>
+        </ActionBar>
+      )}
+
       <StatusBarScrim />
       <View style={[styles.closeButton, { top: insets.top, right: insets.right }]}>
         <IconButton
@@ -74,13 +84,13 @@ export function PaywallScreen({ navigation }: RootScreenProps<'Paywall'>) {
 
 const useStyles = createStyleHook((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
-  scrollContent: { flexGrow: 1 },
-  body: { gap: spacing.lg, paddingHorizontal: spacing.lg, paddingTop: spacing.lg },
+  body: { gap: spacing.lg, padding: spacing.lg },
   links: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'center',
     columnGap: spacing.xxl,
+    marginVertical: -spacing.sm,
   },
   closeButton: { position: 'absolute', marginTop: spacing.sm, marginRight: spacing.lg },
 }));
