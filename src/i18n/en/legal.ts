@@ -14,7 +14,7 @@ export const legal = {
       },
       {
         title: 'What our server keeps',
-        text: 'For alerts: your push token, your alert settings, including your watchlist, quiet hours and time zone, and a record of the alerts sent. For Pro: the store’s identifier for your subscription, its plan and dates, and the reports that you ask for.',
+        text: 'For alerts: your push token, your alert settings, including your watchlist, quiet hours and time zone, and a record of the alerts sent in the last 7 days. For Pro: the store’s identifier for your subscription, its plan and dates, and the reports that you asked for in the last 30 days.',
       },
       {
         title: 'What it does not keep',

@@ -4,9 +4,11 @@ export const ratings = {
     'Every item starts at Low. Fixed rules then look for words in its headline and summary, and the highest level that matches wins. Each article shows the words behind its rating.',
   levelsTitle: 'Threat levels',
   levels: {
-    critical: 'Missile strikes, invasions, nuclear matters and attacks with mass casualties.',
-    high: 'Airstrikes, mobilisation, blockades and other armed violence.',
-    medium: 'Sanctions, protests, ceasefire talks and other signs of political or military strain.',
+    critical:
+      'Missile strikes, invasions, coups and nuclear matters; attacks with 20 or more dead; disasters with 100 or more.',
+    high: 'Airstrikes and other attacks, mobilisation, blockades and sabotage; disasters with 20 or more dead.',
+    medium:
+      'Sanctions, protests, ceasefire talks, diplomatic disputes, arms deals and military exercises.',
     low: 'Everything else.',
   },
   sections: [

@@ -41,7 +41,7 @@ function CatalogCredits() {
     <RowGroup>
       {data.map(({ name, licence, url }) => (
         <LinkRow
-          key={url}
+          key={name}
           title={name}
           subtitle={licence}
           trailing={<Icon name="open-outline" size={16} color="textTertiary" />}

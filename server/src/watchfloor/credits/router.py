@@ -16,5 +16,7 @@ def list_credits() -> CreditList:
 
 @cache
 def _load_credits() -> CreditList:
-    items = map(Credit.model_validate, load_catalog().credits.values())
+    # The catalog has one entry for each scope in which a source was used.
+    credits_by_name = {credit.name: credit for credit in load_catalog().credits.values()}
+    items = map(Credit.model_validate, credits_by_name.values())
     return CreditList(items=sorted(items, key=lambda credit: credit.name.casefold()))
