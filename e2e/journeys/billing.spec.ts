@@ -1,18 +1,18 @@
-import { getButton, getVisibleText, reinstallApp, setScenario } from '../support/app';
+import { getButton, getVisibleText, openTab, reinstallApp, setScenario } from '../support/app';
 import { subscribeToPro } from '../support/billing';
 import { expect, test } from '../support/fixtures';
+import { getTierCard } from '../support/tension';
 
 test('acceptance 12: Restore unlocks Pro after a reinstall', async ({ page }) => {
   await subscribeToPro(page);
   await reinstallApp(page);
 
-  await page.goto('/settings');
-  await expect(getVisibleText(page, 'Free plan')).toBeVisible();
-  await getButton(page, /^Upgrade to Pro/).tap();
+  await openTab(page, 'Tension');
+  await getButton(page, 'Upgrade').tap();
   await getButton(page, 'Restore').tap();
   await expect(getVisibleText(page, 'Your subscription is restored')).toBeVisible();
   await getButton(page, 'Continue').tap();
-  await expect(getVisibleText(page, /^Yearly plan · Renews/)).toBeVisible();
+  await expect(getTierCard(page)).toHaveAccessibleName(/^Global alert tier \d of 5/);
 });
 
 test('a purchase made while the server is unreachable unlocks Pro later', async ({ page }) => {

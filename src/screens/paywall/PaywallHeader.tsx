@@ -9,7 +9,7 @@ import { applyOpacity, spacing, useColors } from '@/theme';
 import { MapIllustration } from './MapIllustration';
 
 /** The map takes the window height that the rest of the paywall leaves, within these limits. */
-const OTHER_CONTENT_HEIGHT = 590;
+const OTHER_CONTENT_HEIGHT = 616;
 const MIN_MAP_HEIGHT = 130;
 const MAX_MAP_HEIGHT = 300;
 

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ActionBar } from '@/components/ActionBar';
@@ -19,6 +19,9 @@ import { PlanPicker } from './PlanPicker';
 import { type CheckoutStatus, useCheckout } from './useCheckout';
 import { usePlanSelection } from './usePlanSelection';
 
+/** In a shorter window, plans that follow the benefits would start out of view. */
+const MIN_BENEFITS_FIRST_HEIGHT = 700;
+
 function getConfirmationKey(status: CheckoutStatus): 'alreadyPro' | 'restored' | 'purchased' {
   if (status === 'idle') return 'alreadyPro';
   return status === 'restoring' || status === 'restored' ? 'restored' : 'purchased';
@@ -31,20 +34,24 @@ export function PaywallScreen({ navigation }: RootScreenProps<'Paywall'>) {
   const entitlement = useEntitlement();
   const selection = usePlanSelection();
   const checkout = useCheckout();
+  const { height } = useWindowDimensions();
+  const areBenefitsFirst = !entitlement?.pro && height >= MIN_BENEFITS_FIRST_HEIGHT;
 
   return (
     <View style={[styles.screen, { paddingLeft: insets.left, paddingRight: insets.right }]}>
       <ScrollView>
         <PaywallHeader />
         <View style={styles.body}>
-          {entitlement?.pro && (
+          {areBenefitsFirst && <BenefitList />}
+          {entitlement?.pro ? (
             <SubscriptionCard
               title={t(`paywall.confirmations.${getConfirmationKey(checkout.status)}`)}
               entitlement={entitlement}
             />
+          ) : (
+            <PlanPicker selection={selection} isDisabled={checkout.isBusy} />
           )}
-          <BenefitList />
-          {!entitlement?.pro && <PlanPicker selection={selection} isDisabled={checkout.isBusy} />}
+          {!areBenefitsFirst && <BenefitList />}
         </View>
       </ScrollView>
 

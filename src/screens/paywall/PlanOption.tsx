@@ -6,7 +6,7 @@ import { Row } from '@/components/rows/Row';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import type { Plan } from '@/services/billing/plans';
-import { applyOpacity, createStyleHook, spacing } from '@/theme';
+import { createStyleHook, spacing } from '@/theme';
 import { triggerHaptic } from '@/utils/haptics';
 import { joinDetails } from '@/utils/text';
 
@@ -77,5 +77,5 @@ const useStyles = createStyleHook((colors) => ({
     justifyContent: 'center',
     paddingHorizontal: spacing.lg,
   },
-  selected: { borderColor: colors.link, backgroundColor: applyOpacity(colors.link, 0.05) },
+  selected: { borderColor: colors.link, backgroundColor: colors.linkTint },
 }));
