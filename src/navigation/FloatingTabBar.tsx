@@ -1,5 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { Route } from '@react-navigation/native';
+import { LinearGradient } from 'expo-linear-gradient';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
@@ -8,7 +9,7 @@ import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { useSafeBottom } from '@/hooks/useBottomInset';
-import { createStyleHook, radii, sizes, spacing } from '@/theme';
+import { applyOpacity, createStyleHook, radii, sizes, spacing, useColors } from '@/theme';
 import { triggerHaptic } from '@/utils/haptics';
 
 import type { TabParamList } from './types';
@@ -65,6 +66,7 @@ export function FloatingTabBar({ state, navigation }: BottomTabBarProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const bottom = useSafeBottom();
+  const { background } = useColors();
 
   function selectTab(route: Route<string>): void {
     triggerHaptic();
@@ -75,20 +77,29 @@ export function FloatingTabBar({ state, navigation }: BottomTabBarProps) {
   }
 
   return (
-    <GlassView role="tablist" aria-label={t('common.tabBar')} style={[styles.bar, { bottom }]}>
-      {state.routes.map((route, index) => (
-        <TabButton
-          key={route.key}
-          name={route.name as keyof TabParamList}
-          isSelected={index === state.index}
-          onPress={() => selectTab(route)}
-        />
-      ))}
-    </GlassView>
+    <>
+      <LinearGradient
+        colors={[applyOpacity(background, 0), background]}
+        locations={[0, 0.75]}
+        style={[styles.fade, { height: bottom + sizes.tabBar }]}
+      />
+      <GlassView role="tablist" aria-label={t('common.tabBar')} style={[styles.bar, { bottom }]}>
+        {state.routes.map((route, index) => (
+          <TabButton
+            key={route.key}
+            name={route.name as keyof TabParamList}
+            isSelected={index === state.index}
+            onPress={() => selectTab(route)}
+          />
+        ))}
+      </GlassView>
+    </>
   );
 }
 
 const useStyles = createStyleHook((colors) => ({
+  // Hides the strip of content that would show below the bar.
+  fade: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'none' },
   bar: {
     position: 'absolute',
     left: spacing.lg,
