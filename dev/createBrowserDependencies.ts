@@ -3,6 +3,7 @@ import { openDatabaseAsync } from 'expo-sqlite';
 import type { AppDependencies } from '@/dependencies';
 
 import { browserNetwork } from './fakes/browserNetwork';
+import { browserOrientation } from './fakes/browserOrientation';
 import { browserSecureStore } from './fakes/browserSecureStore';
 import { browserSharing } from './fakes/browserSharing';
 import { IframeWebView } from './fakes/IframeWebView';
@@ -15,6 +16,7 @@ export function createBrowserDependencies(): AppDependencies {
     apiUrl: API_URL,
     network: browserNetwork,
     openDatabase: openDatabaseAsync,
+    orientation: browserOrientation,
     secureStore: browserSecureStore,
     sharing: browserSharing,
     storeBilling: browserStore,

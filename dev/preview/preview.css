@@ -29,6 +29,10 @@
   border-radius: 32px;
   box-shadow: 0 24px 64px rgb(0 0 0 / 45%);
 }
+.phone:has([data-landscape]) {
+  width: min(844px, 100vw - 440px);
+  height: 390px;
+}
 .phone iframe {
   width: 100%;
   height: 100%;

@@ -20,6 +20,7 @@ function createTestDependencies(server: FakeServer): Omit<AppDependencies, 'stor
     apiUrl: 'https://api.test',
     network: server,
     openDatabase: (name) => (databases[name] ??= openTestDatabase()),
+    orientation: { setMode: jest.fn() },
     secureStore: {
       getItemAsync: async (key) => secrets.get(key) ?? null,
       setItemAsync: async (key, value) => void secrets.set(key, value),

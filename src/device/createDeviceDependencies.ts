@@ -6,6 +6,7 @@ import type { AppDependencies } from '@/dependencies';
 import { DeviceWebView } from './DeviceWebView';
 import { deviceMapPrimitives } from './mapPrimitives';
 import { createDeviceNetwork } from './network';
+import { deviceOrientation } from './orientation';
 import { deviceSharing } from './sharing';
 import { createDeviceTileStore } from './tileStore';
 import { requireStoreBilling } from '../../modules/store-billing';
@@ -15,6 +16,7 @@ export function createDeviceDependencies(apiUrl: string): AppDependencies {
     apiUrl,
     network: createDeviceNetwork(),
     openDatabase: openDatabaseAsync,
+    orientation: deviceOrientation,
     secureStore,
     sharing: deviceSharing,
     storeBilling: requireStoreBilling(),

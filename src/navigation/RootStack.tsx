@@ -3,6 +3,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { ArticleScreen } from '@/screens/article/ArticleScreen';
 import { BrowserScreen } from '@/screens/article/BrowserScreen';
+import { PlayerScreen } from '@/screens/broadcast/player/PlayerScreen';
 import { PaywallScreen } from '@/screens/paywall/PaywallScreen';
 import { ReportScreen } from '@/screens/report/ReportScreen';
 import { NoteScreen } from '@/screens/saved/NoteScreen';
@@ -31,6 +32,8 @@ export function RootStack() {
       <Stack.Screen name="PairDetail" component={PairDetailScreen} />
       <Stack.Screen name="Note" component={NoteScreen} />
       <Stack.Screen name="Report" component={ReportScreen} />
+      {/* The window can rotate as the player closes, which would displace a sliding card. */}
+      <Stack.Screen name="Player" component={PlayerScreen} options={{ animation: 'fade' }} />
       <Stack.Screen name="Paywall" component={PaywallScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Screen name="DataSources" component={DataSourcesScreen} />

@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
+import { BroadcastScreen } from '@/screens/broadcast/BroadcastScreen';
 import { FeedScreen } from '@/screens/feed/FeedScreen';
 import { MapScreen } from '@/screens/map/MapScreen';
 import { SavedScreen } from '@/screens/saved/SavedScreen';
@@ -19,6 +20,7 @@ export function TabNavigator() {
       <Tabs.Screen name="Map" component={MapScreen} />
       <Tabs.Screen name="Feed" component={FeedScreen} />
       <Tabs.Screen name="Tension" component={TensionScreen} />
+      <Tabs.Screen name="Broadcast" component={BroadcastScreen} />
       <Tabs.Screen name="Saved" component={SavedScreen} />
     </Tabs.Navigator>
   );

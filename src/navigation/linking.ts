@@ -24,6 +24,7 @@ export const linking: LinkingOptions<RootStackParamList> = {
       Note: 'saved/:savedItemId/note',
       // `region` is dropped, so that opening a link never spends a report.
       Report: { path: 'reports/:reportId?', parse: { region: () => undefined } },
+      Player: 'broadcast/:streamId',
       Paywall: 'pro',
       Settings: 'settings',
       DataSources: 'settings/sources',

@@ -22,6 +22,7 @@ export type RootStackParamList = {
   Note: { savedItemId: string };
   /** `reportId` opens a report and `region` starts one. With neither, it asks for a region. */
   Report: { reportId?: string; region?: Region } | undefined;
+  Player: { streamId: string };
   Paywall: undefined;
   Settings: undefined;
   DataSources: undefined;

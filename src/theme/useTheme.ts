@@ -1,12 +1,18 @@
+import { createContext, use } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 
 import { usePreferencesStore } from '@/stores/preferencesStore';
 
 import { type Palette, palettes, type ThemeName } from './colors';
 
+/** Sets the theme of a subtree, whatever the user's preference. */
+export const ThemeOverrideContext = createContext<ThemeName | null>(null);
+
 export function useThemeName(): ThemeName {
+  const themeOverride = use(ThemeOverrideContext);
   const appearance = usePreferencesStore((state) => state.appearance);
   const systemScheme = useColorScheme();
+  if (themeOverride) return themeOverride;
   if (appearance !== 'system') return appearance;
   return systemScheme === 'light' ? 'light' : 'dark';
 }

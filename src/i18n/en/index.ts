@@ -1,4 +1,5 @@
 export { article } from './article';
+export { broadcast } from './broadcast';
 export { common } from './common';
 export { dataSources } from './dataSources';
 export { feed } from './feed';
