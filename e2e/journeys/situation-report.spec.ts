@@ -6,9 +6,6 @@ import { expect, test } from '../support/fixtures';
 import { getNewsCards } from '../support/news';
 import { UPSTREAM_URL } from '../support/ports';
 
-// The scripted failure applies to the next report of any install, so these tests run in order.
-test.describe.configure({ mode: 'default' });
-
 async function expectReadyReport(page: Page) {
   await expect(getVisibleText(page, /^AI-written from 20 items · /)).toBeVisible();
   for (const name of ['Summary', 'Key actors', 'Risks', 'Outlook']) {

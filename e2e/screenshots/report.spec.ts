@@ -31,6 +31,7 @@ test('report: from a region to Saved', async ({ page }) => {
   await page.unrouteAll({ behavior: 'wait' });
   await getButton(page, 'Retry').tap();
   await getButton(page, 'Save report').tap();
+  await expect(getButton(page, 'Remove report from Saved')).toBeVisible();
   await captureScreen(page, 'report');
   await getButton(page, /is at the centre/).tap();
   await expect(getButton(page, 'Close')).toBeInViewport();

@@ -32,7 +32,7 @@ export const saved = {
     edit: 'Edit note',
     editLabel: 'Edit note: {{note}}',
     placeholder: 'Why it matters, what to check next…',
-    hint: 'Saved on this phone when you leave',
+    hint: 'Saved on this phone as you type',
     counter: '{{length}} / {{maxLength}}',
     counterLabel: '{{length}} of {{maxLength}} characters',
     failedTitle: 'Your note was not saved',

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
 import { buildSavedNews, createAppWithSavedItems } from '@dev/testing/savedFixtures';
@@ -32,16 +32,24 @@ test('input stops at 500 characters', async () => {
   expect(screen.getByText('500 / 500')).toBeOnTheScreen();
 });
 
-test('the note is saved when the app goes to the background', async () => {
+test('the note is saved after a pause in typing', async () => {
+  const app = await typeNote('Unfinished senten');
+
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+
+  expect(await app.listNotes()).toEqual(['Unfinished senten']);
+});
+
+test('the note is saved at once when the app goes to the background', async () => {
   const addListener = jest.mocked(AppState.addEventListener).mockClear();
   const app = await typeNote('Unfinished senten');
 
-  act(() => {
+  await act(async () => {
     AppState.currentState = 'background';
     for (const [, listener] of addListener.mock.calls) listener('background');
   });
 
-  await waitFor(async () => expect(await app.listNotes()).toEqual(['Unfinished senten']));
+  expect(await app.listNotes()).toEqual(['Unfinished senten']);
 });
 
 test('a failed save keeps the typed text in the editor', async () => {

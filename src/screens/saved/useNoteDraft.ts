@@ -8,24 +8,33 @@ import { useIsAppActive } from '@/hooks/useIsAppActive';
 import { useSavedItemsMutation } from '@/hooks/useSavedItems';
 import { showDialog } from '@/stores/dialogStore';
 
+const AUTOSAVE_DELAY_MS = 1000;
+
 /**
- * The text in the note editor. It is saved however the user leaves the screen, and when the app
- * goes to the background, where the system may terminate it.
+ * The text in the note editor. It is saved after a pause in typing, however the user leaves the
+ * screen, and when the app goes to the background, where timers stop.
  */
 export function useNoteDraft({ id, note }: SavedItem): [string, (text: string) => void] {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isAppActive = useIsAppActive();
-  const { mutate: saveNote } = useSavedItemsMutation(updateSavedNote);
+  const { mutate, mutateAsync, isPending } = useSavedItemsMutation(updateSavedNote);
   const [text, setText] = useState(note);
   const trimmedText = text.trim();
   const hasChanges = trimmedText !== note;
 
   useEffect(() => {
-    if (!isAppActive && hasChanges) saveNote({ id, note: trimmedText });
-  }, [hasChanges, id, isAppActive, saveNote, trimmedText]);
+    if (!hasChanges) return;
+    const saveNote = () => mutate({ id, note: trimmedText });
+    if (!isAppActive) {
+      saveNote();
+      return;
+    }
+    const timer = setTimeout(saveNote, AUTOSAVE_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [hasChanges, id, isAppActive, mutate, trimmedText]);
 
-  usePreventRemove(hasChanges, ({ data }) => {
+  usePreventRemove(hasChanges || isPending, ({ data }) => {
     const closeScreen = () => navigation.dispatch(data.action);
 
     async function confirmDiscard(): Promise<void> {
@@ -40,7 +49,7 @@ export function useNoteDraft({ id, note }: SavedItem): [string, (text: string) =
       if (isConfirmed) closeScreen();
     }
 
-    saveNote({ id, note: trimmedText }, { onSuccess: closeScreen, onError: confirmDiscard });
+    mutateAsync({ id, note: trimmedText }).then(closeScreen, confirmDiscard);
   });
 
   return [text, setText];
