@@ -17,9 +17,6 @@ class FakeReceipt(ApiSchema):
 
 
 class DevPurchaseVerifier(AppStoreVerifier):
-    def __init__(self) -> None:
-        super().__init__(app_apple_id=None, check_revocation=False)
-
     def verify_transaction(self, jws: str) -> VerifiedPurchase:
         try:
             receipt = FakeReceipt.model_validate_json(jws)

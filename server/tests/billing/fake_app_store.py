@@ -55,10 +55,10 @@ def create_certificate(*, name, key, issuer_name, issuer_key, is_ca, marker_oid=
 
 
 class FakeAppStore:
-    def __init__(self, *, leaf_oid=LEAF_OID):
+    def __init__(self, *, leaf_oid=LEAF_OID, intermediate_oid=INTERMEDIATE_OID):
         self.chain = []
         issuer_name, issuer_key = "Root", None
-        for name, oid in [("Root", None), ("Intermediate", INTERMEDIATE_OID), ("Leaf", leaf_oid)]:
+        for name, oid in [("Root", None), ("Intermediate", intermediate_oid), ("Leaf", leaf_oid)]:
             key = ec.generate_private_key(ec.SECP256R1())
             certificate = create_certificate(
                 name=name,
@@ -74,7 +74,8 @@ class FakeAppStore:
 
     def create_verifier(self, *, app_apple_id=APP_APPLE_ID):
         return AppStoreVerifier(
-            app_apple_id=app_apple_id, root_certificate=self.chain[-1], check_revocation=False
+            app_apple_id=app_apple_id,
+            root_certificate=x509.load_der_x509_certificate(self.chain[-1]),
         )
 
     def sign_payload(self, payload):

@@ -1,20 +1,16 @@
 """Verification of App Store transactions and version 2 server notifications."""
 
-import ssl
-from collections.abc import Callable
-from dataclasses import replace
-from datetime import UTC, datetime
-from importlib.resources import files
-from typing import TypeVar
+from dataclasses import dataclass, replace
 
-from appstoreserverlibrary.models.AutoRenewStatus import AutoRenewStatus
-from appstoreserverlibrary.models.Environment import Environment
-from appstoreserverlibrary.signed_data_verifier import (
-    SignedDataVerifier,
-    VerificationException,
-    VerificationStatus,
+from cryptography import x509
+
+from watchfloor.billing.app_store_jws import APPLE_ROOT_CERTIFICATE, decode_jws
+from watchfloor.billing.app_store_payloads import (
+    Environment,
+    NotificationPayload,
+    RenewalPayload,
+    TransactionPayload,
 )
-
 from watchfloor.billing.purchases import (
     APPLICATION_ID,
     InvalidReceiptError,
@@ -25,50 +21,26 @@ from watchfloor.billing.purchases import (
     get_plan,
 )
 
-Payload = TypeVar("Payload")
 
-APPLE_ROOT_CERTIFICATE = ssl.PEM_cert_to_DER_cert(
-    files("watchfloor.billing").joinpath("data/apple_root_ca_g3.pem").read_text(encoding="ascii")
-)
-
-
+@dataclass(frozen=True, kw_only=True)
 class AppStoreVerifier:
-    def __init__(
-        self,
-        *,
-        app_apple_id: int | None,
-        root_certificate: bytes = APPLE_ROOT_CERTIFICATE,
-        check_revocation: bool = True,
-    ) -> None:
-        # App Review and TestFlight purchase in Sandbox against the production server.
-        # Sandbox is tried first because its notifications have no appAppleId, which the
-        # Production verifier would report as another app instead of another environment.
-        environments = [Environment.SANDBOX]
-        if app_apple_id is not None:
-            environments.append(Environment.PRODUCTION)
-        self._verifiers = {
-            environment: SignedDataVerifier(
-                [root_certificate], check_revocation, environment, APPLICATION_ID, app_apple_id
-            )
-            for environment in environments
-        }
+    app_apple_id: int | None = None
+    root_certificate: x509.Certificate = APPLE_ROOT_CERTIFICATE
 
     def verify_transaction(self, jws: str) -> VerifiedPurchase:
-        transaction = self._decode_jws(SignedDataVerifier.verify_and_decode_signed_transaction, jws)
-        plan = get_plan(transaction.productId)
-        if not (transaction.purchaseDate and transaction.expiresDate and transaction.signedDate):
-            raise InvalidReceiptError("transaction lacks purchaseDate, expiresDate or signedDate")
-        if not transaction.originalTransactionId:
-            raise InvalidReceiptError("transaction lacks originalTransactionId")
+        transaction = decode_jws(jws, TransactionPayload, root=self.root_certificate)
+        if transaction.bundle_id != APPLICATION_ID:
+            raise InvalidReceiptError(f"bundleId {transaction.bundle_id!r} is another app's")
+        self._check_configuration(transaction.environment)
         return VerifiedPurchase(
             store=Store.APP_STORE,
             # Transaction identifiers are unique only within an environment.
-            store_id=f"{transaction.rawEnvironment}:{transaction.originalTransactionId}",
-            plan=plan,
-            purchased_at=_parse_timestamp(transaction.purchaseDate),
-            expires_at=_parse_timestamp(transaction.expiresDate),
-            reported_at=_parse_timestamp(transaction.signedDate),
-            is_revoked=transaction.revocationDate is not None,
+            store_id=f"{transaction.environment}:{transaction.original_transaction_id}",
+            plan=get_plan(transaction.product_id),
+            purchased_at=transaction.purchase_date,
+            expires_at=transaction.expires_date,
+            reported_at=transaction.signed_date,
+            is_revoked=transaction.revocation_date is not None,
         )
 
     def verify_notification(self, jws: str) -> VerifiedPurchase | None:
@@ -76,40 +48,25 @@ class AppStoreVerifier:
 
         Every subscription event carries the full state, so notificationType is not needed.
         """
-        data = self._decode_jws(SignedDataVerifier.verify_and_decode_notification, jws).data
-        if data is None or data.signedTransactionInfo is None:
+        data = decode_jws(jws, NotificationPayload, root=self.root_certificate).data
+        if data is None or data.signed_transaction_info is None:
             return None
-        purchase = self.verify_transaction(data.signedTransactionInfo)
-        if data.signedRenewalInfo is None:
+        purchase = self.verify_transaction(data.signed_transaction_info)
+        if data.environment == "Production" and data.app_apple_id != self.app_apple_id:
+            raise InvalidReceiptError(f"appAppleId {data.app_apple_id} is not APP_STORE_APP_ID")
+        if data.signed_renewal_info is None:
             return purchase
-        return replace(purchase, renewal=self._verify_renewal(data.signedRenewalInfo))
+        return replace(purchase, renewal=self._verify_renewal(data.signed_renewal_info))
 
     def _verify_renewal(self, jws: str) -> Renewal:
-        renewal = self._decode_jws(SignedDataVerifier.verify_and_decode_renewal_info, jws)
-        if not renewal.signedDate:
-            raise InvalidReceiptError("renewal information lacks signedDate")
-        grace_timestamp = renewal.gracePeriodExpiresDate
+        renewal = decode_jws(jws, RenewalPayload, root=self.root_certificate)
         return Renewal(
-            will_renew=renewal.autoRenewStatus == AutoRenewStatus.ON,
-            grace_expires_at=_parse_timestamp(grace_timestamp) if grace_timestamp else None,
-            reported_at=_parse_timestamp(renewal.signedDate),
+            will_renew=renewal.auto_renew_status,
+            grace_expires_at=renewal.grace_period_expires_date,
+            reported_at=renewal.signed_date,
         )
 
-    def _decode_jws(
-        self, decode: Callable[[SignedDataVerifier, str], Payload], jws: str
-    ) -> Payload:
-        for verifier in self._verifiers.values():
-            try:
-                return decode(verifier, jws)
-            except VerificationException as error:
-                if error.status == VerificationStatus.RETRYABLE_VERIFICATION_FAILURE:
-                    raise StoreUnavailableError("Apple's OCSP responder is unreachable") from error
-                if error.status != VerificationStatus.INVALID_ENVIRONMENT:
-                    raise InvalidReceiptError(f"JWS was rejected: {error.status.name}") from error
-        if Environment.PRODUCTION not in self._verifiers:
+    def _check_configuration(self, environment: Environment) -> None:
+        # Without the app's identifier, the renewals and refunds of a purchase would be rejected.
+        if environment == "Production" and self.app_apple_id is None:
             raise StoreUnavailableError("Production purchases require APP_STORE_APP_ID to be set")
-        raise InvalidReceiptError("JWS was rejected: INVALID_ENVIRONMENT")
-
-
-def _parse_timestamp(epoch_milliseconds: int) -> datetime:
-    return datetime.fromtimestamp(epoch_milliseconds / 1000, UTC)
