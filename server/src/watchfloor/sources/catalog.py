@@ -10,11 +10,11 @@ from pydantic import BaseModel, BeforeValidator, HttpUrl
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
+from watchfloor.database import acquire_transaction_lock
 from watchfloor.enums import Ownership, Region
 from watchfloor.features.attributes import Label
 from watchfloor.live.schemas import Resource
 from watchfloor.live.service import mark_resource_changed
-from watchfloor.news.storage import lock_news
 from watchfloor.sources.models import SourceRecord
 from watchfloor.sources.service import list_enabled_sources
 
@@ -43,7 +43,7 @@ def replace_sources(
     session: Session, definitions: Sequence[SourceDefinition], *, is_custom: bool, now: datetime
 ) -> None:
     """Enable exactly the given sources. One whose url is unchanged keeps its polling state."""
-    lock_news(session)
+    acquire_transaction_lock(session, SourceRecord.__tablename__)
     sources_by_id = {source.id: source for source in session.scalars(select(SourceRecord))}
     for source in sources_by_id.values():
         source.is_enabled = False
