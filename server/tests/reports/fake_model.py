@@ -12,11 +12,15 @@ REPLY = {
 }
 
 
+def build_response(body):
+    """Return a 200 whose body is still unread, as a real transport does."""
+    return httpx.Response(200, stream=httpx.ByteStream(body))
+
+
 def build_completion(content, *, finish_reason="stop"):
     message = {"role": "assistant", "content": content}
-    return httpx.Response(
-        200, json={"choices": [{"index": 0, "message": message, "finish_reason": finish_reason}]}
-    )
+    choice = {"index": 0, "message": message, "finish_reason": finish_reason}
+    return build_response(json.dumps({"choices": [choice]}).encode())
 
 
 class FakeModel:

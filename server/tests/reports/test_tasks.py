@@ -6,7 +6,7 @@ from concurrent.futures import FIRST_COMPLETED, ThreadPoolExecutor, wait
 import httpx
 import pytest
 
-from tests.reports.fake_model import REPLY, build_completion
+from tests.reports.fake_model import REPLY, build_completion, build_response
 from watchfloor.reports.tasks import generate_reports, prune_reports
 
 
@@ -26,8 +26,8 @@ def crash_worker(model, context):
         pytest.param(httpx.Response(429, json={"error": {"message": "Slow down"}}), id="429"),
         pytest.param(httpx.Response(500), id="500"),
         pytest.param(httpx.ConnectError("refused"), id="connection refused"),
-        pytest.param(httpx.Response(200, content=b"<html>\xff"), id="not JSON"),
-        pytest.param(httpx.Response(200, json={"choices": []}), id="no choice"),
+        pytest.param(build_response(b"<html>\xff"), id="not JSON"),
+        pytest.param(build_response(b'{"choices": []}'), id="no choice"),
         pytest.param(build_completion(None), id="null content"),
         pytest.param(build_completion("I cannot help with that."), id="prose content"),
         pytest.param(build_completion(json.dumps(REPLY), finish_reason="length"), id="truncated"),

@@ -55,7 +55,7 @@ class Fetcher:
                 return await self._follow_redirects(httpx.URL(url), headers or {})
         except TimeoutError as error:
             raise FetchError(f"request exceeded the {self.timeout_seconds} s timeout") from error
-        except (httpx.HTTPError, httpx.InvalidURL, OSError, UnicodeError, zlib.error) as error:
+        except (httpx.HTTPError, httpx.InvalidURL, OSError, UnicodeError) as error:
             raise FetchError(f"{type(error).__name__}: {error}") from error
 
     async def _follow_redirects(self, url: httpx.URL, headers: Mapping[str, str]) -> Document:
@@ -70,7 +70,7 @@ class Fetcher:
                     return Document(
                         status_code=response.status_code,
                         headers=response.headers,
-                        body=await _read_body(response),
+                        body=await read_body(response),
                         url=str(url),
                         has_moved_permanently=bool(redirect_codes)
                         and redirect_codes <= PERMANENT_REDIRECTS,
@@ -114,7 +114,8 @@ class Fetcher:
         return addresses
 
 
-async def _read_body(response: httpx.Response) -> bytes:
+async def read_body(response: httpx.Response) -> bytes:
+    """Read a streamed response, or raise FetchError past MAX_DOCUMENT_BYTES."""
     body = bytearray()
     # httpx decompresses without an output limit, so the raw bytes are read instead.
     async for chunk in response.aiter_raw():
@@ -123,7 +124,10 @@ async def _read_body(response: httpx.Response) -> bytes:
     if not body or response.headers.get("Content-Encoding", "").lower() != "gzip":
         return bytes(body)
     decompressor = zlib.decompressobj(wbits=zlib.MAX_WBITS | 16)
-    decompressed_body = decompressor.decompress(body, max_length=MAX_DOCUMENT_BYTES + 1)
+    try:
+        decompressed_body = decompressor.decompress(body, max_length=MAX_DOCUMENT_BYTES + 1)
+    except zlib.error as error:
+        raise FetchError(f"cannot decompress the gzip body: {error}") from error
     _check_size(len(decompressed_body))
     if not decompressor.eof:
         raise FetchError("cannot decompress a truncated gzip body")

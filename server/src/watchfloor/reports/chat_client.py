@@ -7,6 +7,7 @@ from dataclasses import dataclass
 import httpx
 from pydantic import BaseModel, Field, SecretStr, ValidationError
 
+from watchfloor.fetching.fetcher import FetchError, read_body
 from watchfloor.settings import Settings
 
 MAX_REPLY_TOKENS = 1000
@@ -58,8 +59,8 @@ class ChatClient:
         }
         return _read_content(asyncio.run(self._send_request(body)))
 
-    async def _send_request(self, body: Mapping[str, object]) -> httpx.Response:
-        headers = {}
+    async def _send_request(self, body: Mapping[str, object]) -> bytes:
+        headers = {"Accept-Encoding": "gzip"}
         if self.api_key:
             headers["Authorization"] = f"Bearer {self.api_key.get_secret_value()}"
         try:
@@ -69,8 +70,13 @@ class ChatClient:
                 httpx.AsyncClient(
                     base_url=self.base_url, timeout=None, transport=self.transport, trust_env=False
                 ) as client,
+                client.stream("POST", "chat/completions", json=body, headers=headers) as response,
             ):
-                return await client.post("chat/completions", json=body, headers=headers)
+                if not response.is_success:
+                    raise GenerationError(f"response has status {response.status_code}")
+                return await read_body(response)
+        except FetchError as error:
+            raise GenerationError(str(error)) from error
         except (TimeoutError, httpx.HTTPError) as error:
             # Only the type is logged, since the message of a header error contains api_key.
             raise GenerationError(f"request failed with {type(error).__name__}") from error
@@ -87,11 +93,9 @@ def create_chat_client(settings: Settings) -> ChatClient | None:
     )
 
 
-def _read_content(response: httpx.Response) -> str:
-    if not response.is_success:
-        raise GenerationError(f"response has status {response.status_code}")
+def _read_content(response_body: bytes) -> str:
     try:
-        choice = _Completion.model_validate_json(response.content).choices[0]
+        choice = _Completion.model_validate_json(response_body).choices[0]
     except ValidationError as error:
         raise GenerationError("response body is not a chat completion with content") from error
     if choice.finish_reason != "stop":
