@@ -3,6 +3,7 @@
 from collections.abc import Callable
 from datetime import timedelta
 
+import structlog
 from celery import Celery
 
 from watchfloor.alerts.tasks import prune_alerts, queue_alerts, send_pushes
@@ -19,6 +20,8 @@ from watchfloor.streams.tasks import probe_streams
 from watchfloor.tension.tasks import refresh_tension
 
 DEFAULT_THREAD_COUNT = 16
+
+logger = structlog.get_logger()
 
 
 def prune_broker(context: Context) -> None:
@@ -67,6 +70,10 @@ def run_worker(celery: Celery, *, thread_count: int = DEFAULT_THREAD_COUNT) -> N
 
 def run_scheduler(celery: Celery) -> None:
     """Send every periodic task once, since beat waits a full interval first, then run beat."""
+    with celery.connection_for_write() as connection:
+        connection.ensure_connection(
+            lambda error, _delay: logger.warning("broker_unavailable", error=type(error).__name__)
+        )
     for name in celery.conf.beat_schedule:
         celery.send_task(name)
     celery.start(["--quiet", "beat", "--scheduler=celery.beat:Scheduler"])
