@@ -21,6 +21,9 @@ from watchfloor.streams import catalog as stream_catalog
 from watchfloor.streams.catalog import StreamDefinition, replace_streams
 from watchfloor.streams.models import StreamRecord
 
+CSV_TYPE = "text/csv"
+GEOJSON_TYPE = "application/geo+json"
+
 router = APIRouter(
     prefix="/admin",
     tags=["admin"],
@@ -31,18 +34,11 @@ router = APIRouter(
 )
 
 
-class CsvResponse(Response):
-    media_type = "text/csv"
-
-
-class GeoJsonResponse(Response):
-    media_type = "application/geo+json"
-
-
-@router.get("/sources", response_class=CsvResponse)
+@router.get("/sources", response_class=Response, responses={200: {"content": {CSV_TYPE: {}}}})
 def download_sources(context: ContextDependency) -> Response:
     with context.database.begin_read() as session:
-        return CsvResponse(serialize_csv(list_enabled_sources(session), SourceDefinition))
+        sources = list_enabled_sources(session)
+        return Response(serialize_csv(sources, SourceDefinition), media_type=CSV_TYPE)
 
 
 @router.put("/sources")
@@ -60,11 +56,11 @@ def restore_builtin_sources(context: ContextDependency) -> None:
         replace_sources(session, definitions, is_custom=False, now=context.get_time())
 
 
-@router.get("/streams", response_class=CsvResponse)
+@router.get("/streams", response_class=Response, responses={200: {"content": {CSV_TYPE: {}}}})
 def download_streams(context: ContextDependency) -> Response:
     with context.database.begin_read() as session:
         streams = session.scalars(select(StreamRecord).order_by(StreamRecord.sort_index))
-        return CsvResponse(serialize_csv(streams, StreamDefinition))
+        return Response(serialize_csv(streams, StreamDefinition), media_type=CSV_TYPE)
 
 
 @router.put("/streams")
@@ -82,13 +78,16 @@ def restore_builtin_streams(context: ContextDependency) -> None:
         replace_streams(session, definitions, is_custom=False, now=context.get_time())
 
 
-@router.get("/layers/{layer}", response_class=GeoJsonResponse)
+@router.get(
+    "/layers/{layer}", response_class=Response, responses={200: {"content": {GEOJSON_TYPE: {}}}}
+)
 def download_layer(layer: Layer, context: ContextDependency) -> Response:
     with context.database.begin_read() as session:
         features = feature_service.load_features(session)
-    return GeoJsonResponse(
-        serialize_feature_collection(feature for feature in features if feature.layer is layer)
+    content = serialize_feature_collection(
+        feature for feature in features if feature.layer is layer
     )
+    return Response(content, media_type=GEOJSON_TYPE)
 
 
 @router.put("/layers/{layer}")
