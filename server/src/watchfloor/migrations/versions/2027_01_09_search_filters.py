@@ -6,6 +6,8 @@ revision = "search_filters"
 down_revision = "reports"
 
 COLUMNS = ("search_text", "region", "threat", "countries")
+# A prefix of any other length reads all of its matches before it returns the first.
+PREFIX_LENGTHS = "1 2 3 4 5 6 7 8 9 10 11 12"
 
 
 def upgrade() -> None:
@@ -17,7 +19,7 @@ def upgrade() -> None:
     op.execute("DROP TABLE news_search")
     op.execute(
         f"CREATE VIRTUAL TABLE news_search USING fts5({names}, content='news_items', "
-        "content_rowid='sort_key', tokenize='ascii', prefix='1 2 3 4')"
+        f"content_rowid='sort_key', tokenize='ascii', prefix='{PREFIX_LENGTHS}')"
     )
     op.execute("INSERT INTO news_search (news_search) VALUES ('rebuild')")
 
