@@ -34,6 +34,7 @@ export default defineConfig<AppOptions>({
   },
   projects: [
     { name: 'journeys', testDir: 'e2e/journeys' },
+    { name: 'benchmarks', testDir: 'e2e/benchmarks' },
     { name: 'dark', testDir: 'e2e/screenshots', use: { deviceScaleFactor: 2 } },
     {
       name: 'light',
