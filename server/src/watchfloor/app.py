@@ -18,12 +18,14 @@ from watchfloor.billing.router import router as billing_router
 from watchfloor.context import Context
 from watchfloor.credits.router import router as credits_router
 from watchfloor.dependencies import Dependencies
+from watchfloor.features.builtin import load_builtin_features
 from watchfloor.features.router import router as features_router
 from watchfloor.health.router import router as health_router
 from watchfloor.live.broadcaster import Broadcaster
 from watchfloor.live.router import router as live_router
 from watchfloor.live.router import webhooks as live_webhooks
 from watchfloor.live.service import VersionReader
+from watchfloor.news.first_page_cache import FirstPageCacheMiddleware
 from watchfloor.news.router import router as news_router
 from watchfloor.quakes.router import router as quakes_router
 from watchfloor.reports.router import router as reports_router
@@ -64,6 +66,7 @@ def create_app(settings: Settings, dependencies: Dependencies) -> FastAPI:
     app.state.broadcaster = Broadcaster(version_reader)
     app.state.response_cache = ResponseCache(context.database, version_reader)
 
+    app.add_middleware(FirstPageCacheMiddleware, cache=app.state.response_cache)
     app.add_middleware(GZipMiddleware, compresslevel=5)
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(RateLimitMiddleware, context=context)
@@ -75,6 +78,8 @@ def create_app(settings: Settings, dependencies: Dependencies) -> FastAPI:
 
 @asynccontextmanager
 async def _manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
+    # Reading the catalog takes about a second, for which the first request would otherwise wait.
+    load_builtin_features()
     poller = asyncio.create_task(app.state.broadcaster.poll_versions())
     yield
     poller.cancel()

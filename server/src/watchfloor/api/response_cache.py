@@ -3,10 +3,11 @@
 import asyncio
 import gzip
 import hashlib
-from collections import OrderedDict, defaultdict
+from collections import OrderedDict
 from collections.abc import Callable, Hashable
 from dataclasses import dataclass
 from http import HTTPStatus
+from weakref import WeakValueDictionary
 
 from fastapi import Request, Response
 from fastapi.concurrency import run_in_threadpool
@@ -41,7 +42,7 @@ class ResponseCache:
         self._database = database
         self._version_reader = version_reader
         self._entries: OrderedDict[Hashable, CacheEntry] = OrderedDict()
-        self._load_locks: defaultdict[Resource, asyncio.Lock] = defaultdict(asyncio.Lock)
+        self._load_locks: WeakValueDictionary[Hashable, asyncio.Lock] = WeakValueDictionary()
 
     async def get_response(
         self, request: Request, *, resource: Resource, key: Hashable, load_body: BodyLoader
@@ -52,12 +53,22 @@ class ResponseCache:
         entry = self._get_entry(entry_key, version)
         if entry is None:
             # All clients refetch together after a /live message; only the first runs the query.
-            async with self._load_locks[resource]:
+            async with self._load_locks.setdefault(entry_key, asyncio.Lock()):
                 entry = self._get_entry(entry_key, version)
                 if entry is None:
                     entry = await run_in_threadpool(self._load_entry, version, load_body)
                     self._set_entry(entry_key, entry)
         return build_response(request, entry)
+
+    async def find_response(
+        self, request: Request, *, resource: Resource, key: Hashable
+    ) -> Response | None:
+        """Answer as get_response does if key has a current entry, and otherwise return None."""
+        entry_key = (resource, key)
+        if entry_key not in self._entries:
+            return None
+        entry = self._get_entry(entry_key, (await self._version_reader.read_versions())[resource])
+        return build_response(request, entry) if entry else None
 
     def _get_entry(self, key: Hashable, version: int) -> CacheEntry | None:
         entry = self._entries.get(key)

@@ -29,7 +29,8 @@ async def list_news(
     return await cache.get_response(
         request,
         resource=Resource.NEWS,
-        key=(query.region, frozenset(query.threat), query.limit),
+        # FirstPageCacheMiddleware looks the entry up by this key.
+        key=request.scope["query_string"],
         load_body=partial(service.list_news, query=query),
     )
 
