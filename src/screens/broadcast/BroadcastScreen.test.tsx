@@ -37,7 +37,6 @@ test.each([
   [-480, '04:00 local'],
 ])('a webcam with a UTC offset of %d minutes shows %s', async (utcOffsetMinutes, expected) => {
   await launchGrid([buildChannel(), buildWebcam({ utcOffsetMinutes })]);
-  jest.setSystemTime(Date.UTC(2027, 0, 9, 12));
 
   fireEvent.press(screen.getByText('Webcams'));
 

@@ -2,9 +2,9 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Stream } from '@/api/streams';
-import { EmptyState } from '@/components/EmptyState';
 
 import { BufferingIndicator } from './BufferingIndicator';
+import { PlayerMessage } from './PlayerMessage';
 import { type PlaybackStatus, VideoView } from './VideoView';
 
 interface PlaybackProps {
@@ -29,7 +29,7 @@ export function Playback({ stream, isMuted, onPlayingChange }: PlaybackProps) {
   // Retry ignores `stream.status`: a stream that is blocked for the server may play on the phone.
   if (status === 'unavailable') {
     return (
-      <EmptyState
+      <PlayerMessage
         icon="videocam-off-outline"
         title={t('broadcast.unavailable')}
         message={t('broadcast.player.unavailableMessage')}
@@ -40,7 +40,7 @@ export function Playback({ stream, isMuted, onPlayingChange }: PlaybackProps) {
 
   if (status === 'paused') {
     return (
-      <EmptyState
+      <PlayerMessage
         icon="pause"
         title={t('broadcast.player.pausedTitle')}
         message={t('broadcast.player.pausedMessage')}

@@ -4,7 +4,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { EmptyState } from '@/components/EmptyState';
 import { Touchable } from '@/components/Touchable';
 import { useIsAppActive } from '@/hooks/useIsAppActive';
 import { useIsOffline } from '@/stores/connectionStore';
@@ -14,6 +13,7 @@ import { CloseButton } from './CloseButton';
 import { Playback } from './Playback';
 import { PlayerBar } from './PlayerBar';
 import { PlayerButtons, type StreamSelection } from './PlayerButtons';
+import { PlayerMessage } from './PlayerMessage';
 import { StreamDetails } from './StreamDetails';
 import { useControlsVisibility } from './useControlsVisibility';
 import { usePlayerOrientation } from './usePlayerOrientation';
@@ -54,7 +54,7 @@ export function Player(selection: StreamSelection) {
         />
       )}
       {isOffline && (
-        <EmptyState
+        <PlayerMessage
           icon="cloud-offline-outline"
           iconColor="medium"
           title={t('broadcast.player.offlineTitle')}
@@ -73,7 +73,7 @@ export function Player(selection: StreamSelection) {
       {areControlsVisible && (
         <PlayerBar edge="top">
           <CloseButton />
-          <StreamDetails stream={stream} />
+          <StreamDetails stream={stream} maxLineCount={isLandscape ? 1 : 2} />
           {isPlaying && <StatusBadge status="live" />}
           {isLandscape && buttons}
         </PlayerBar>

@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Stream } from '@/api/streams';
-import { EmptyState } from '@/components/EmptyState';
 import { ErrorState } from '@/components/ErrorState';
 import type { RootScreenProps } from '@/navigation/types';
 import { ThemeOverrideContext } from '@/theme';
@@ -16,6 +15,7 @@ import { BufferingIndicator } from './BufferingIndicator';
 import { CloseButton } from './CloseButton';
 import { Player } from './Player';
 import { PlayerBar } from './PlayerBar';
+import { PlayerMessage } from './PlayerMessage';
 
 interface MissingStreamProps {
   streamsQuery: UseQueryResult<Stream[]>;
@@ -30,7 +30,7 @@ function MissingStream({ streamsQuery, onBrowse }: MissingStreamProps) {
     return <ErrorState error={streamsQuery.error} onRetry={streamsQuery.refetch} />;
   }
   return (
-    <EmptyState
+    <PlayerMessage
       icon="videocam-off-outline"
       title={t('broadcast.unavailable')}
       message={t('broadcast.player.removedMessage')}

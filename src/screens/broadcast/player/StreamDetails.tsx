@@ -10,7 +10,7 @@ import { joinDetails } from '@/utils/text';
 
 import { describeStream, formatLocalTime } from '../streamText';
 
-export function StreamDetails({ stream }: { stream: Stream }) {
+export function StreamDetails({ stream, maxLineCount }: { stream: Stream; maxLineCount: number }) {
   const { t } = useTranslation();
   const localTime = formatLocalTime(stream, useNow());
   const { title, subtitle } = describeStream(stream);
@@ -21,13 +21,13 @@ export function StreamDetails({ stream }: { stream: Stream }) {
         {title}
       </Text>
       <View style={styles.subtitleLine}>
-        <Text variant="caption" color="textSecondary" numberOfLines={2}>
+        <Text variant="caption" color="textSecondary" numberOfLines={maxLineCount}>
           {joinDetails(subtitle, localTime)}
         </Text>
         {stream.ownership === 'state' && <StateMediaBadge />}
       </View>
       {stream.credit && (
-        <Text variant="caption" color="textSecondary" numberOfLines={2}>
+        <Text variant="caption" color="textSecondary" numberOfLines={maxLineCount}>
           {t('broadcast.player.credit', { credit: stream.credit })}
         </Text>
       )}
