@@ -11,7 +11,8 @@ interface IconTileProps {
 }
 
 export function IconTile({ icon, color = 'link', size = 36 }: IconTileProps) {
-  const backgroundColor = applyOpacity(useColors()[color]);
+  const colors = useColors();
+  const backgroundColor = color === 'link' ? colors.linkTint : applyOpacity(colors[color]);
   return (
     <View style={[styles.tile, { width: size, height: size, backgroundColor }]}>
       <Icon name={icon} size={size / 2} color={color} />
