@@ -1,7 +1,6 @@
 """The sample item type, and the text helpers that its builders share."""
 
 import re
-import tomllib
 from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
 from datetime import datetime
@@ -9,6 +8,8 @@ from functools import cache
 from pathlib import Path
 from random import Random
 from typing import Any
+
+from watchfloor.data_files import read_toml
 
 DATA_DIRECTORY = Path(__file__).parent / "data"
 
@@ -26,7 +27,7 @@ class SampleItem:
 
 @cache
 def load_data_file(name: str) -> dict[str, Any]:
-    return tomllib.loads((DATA_DIRECTORY / f"{name}.toml").read_text(encoding="utf-8"))
+    return read_toml(DATA_DIRECTORY / f"{name}.toml")
 
 
 def build_slug(title: str) -> str:

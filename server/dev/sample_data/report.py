@@ -7,9 +7,10 @@ from collections import defaultdict
 from collections.abc import Sequence
 from typing import TypedDict
 
-from watchfloor.classification.gazetteer_files import read_rows
 from watchfloor.classification.geography import classify_geography
+from watchfloor.classification.geography.gazetteer import GAZETTEER_DIRECTORY
 from watchfloor.classification.threat import classify_threat
+from watchfloor.data_files import read_csv
 from watchfloor.enums import THREAT_RANK
 
 MAX_CITATION_COUNT = 3
@@ -54,7 +55,9 @@ def build_sample_reply(items: Sequence[PromptItem]) -> dict[str, list[str]]:
 
 
 def _describe_actors(items: Sequence[PromptItem]) -> list[str]:
-    names = {row["country"]: row["names"] for row in read_rows("countries.csv")}
+    names = {
+        row["country"]: row["names"] for row in read_csv(GAZETTEER_DIRECTORY / "countries.csv")
+    }
     items_by_country: dict[str, list[PromptItem]] = defaultdict(list)
     for item in items:
         for country in _find_countries(item):

@@ -1,15 +1,15 @@
 """The list of polled sources: the built-in catalog, or a custom list that replaces it."""
 
-import csv
 from collections.abc import Sequence
 from datetime import datetime
-from importlib.resources import files
+from pathlib import Path
 from typing import Annotated
 
 from pydantic import BaseModel, BeforeValidator, HttpUrl
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
+from watchfloor.data_files import read_csv
 from watchfloor.database import acquire_transaction_lock
 from watchfloor.enums import Ownership, Region
 from watchfloor.features.attributes import Label
@@ -17,6 +17,8 @@ from watchfloor.live.schemas import Resource
 from watchfloor.live.service import mark_resource_changed
 from watchfloor.sources.models import SourceRecord
 from watchfloor.sources.service import list_enabled_sources
+
+CATALOG_PATH = Path(__file__).parent / "data" / "sources.csv"
 
 
 class SourceDefinition(BaseModel):
@@ -29,8 +31,7 @@ class SourceDefinition(BaseModel):
 
 
 def load_catalog() -> list[SourceDefinition]:
-    text = (files("watchfloor.sources") / "data" / "sources.csv").read_text(encoding="utf-8")
-    return [SourceDefinition.model_validate(row) for row in csv.DictReader(text.splitlines())]
+    return [SourceDefinition.model_validate(row) for row in read_csv(CATALOG_PATH)]
 
 
 def install_catalog(session: Session, *, now: datetime) -> None:

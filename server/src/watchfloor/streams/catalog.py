@@ -1,9 +1,8 @@
 """The list of streams: the built-in catalog, or a custom list that replaces it."""
 
-import csv
 from collections.abc import Sequence
 from datetime import datetime
-from importlib.resources import files
+from pathlib import Path
 from typing import Annotated, Self
 from zoneinfo import ZoneInfo
 
@@ -11,6 +10,7 @@ from pydantic import BaseModel, BeforeValidator, HttpUrl, model_validator
 from sqlalchemy import exists, select
 from sqlalchemy.orm import Session
 
+from watchfloor.data_files import read_csv
 from watchfloor.database import acquire_transaction_lock
 from watchfloor.enums import Ownership
 from watchfloor.features.attributes import CountryCode, Label
@@ -20,6 +20,7 @@ from watchfloor.live.service import mark_resource_changed
 from watchfloor.streams.models import StreamRecord
 from watchfloor.streams.schemas import StreamKind, StreamStatus
 
+CATALOG_PATH = Path(__file__).parent / "data" / "streams.csv"
 EMPTY_AS_NONE = BeforeValidator(lambda value: None if value == "" else value)
 
 
@@ -45,8 +46,7 @@ class StreamDefinition(BaseModel):
 
 
 def load_catalog() -> list[StreamDefinition]:
-    text = (files("watchfloor.streams") / "data" / "streams.csv").read_text(encoding="utf-8")
-    return [StreamDefinition.model_validate(row) for row in csv.DictReader(text.splitlines())]
+    return [StreamDefinition.model_validate(row) for row in read_csv(CATALOG_PATH)]
 
 
 def install_catalog(session: Session, *, now: datetime) -> None:

@@ -1,12 +1,12 @@
 """The scored rivalries and the phrases of the activity index."""
 
-import tomllib
 from collections.abc import Collection
 from dataclasses import dataclass
-from importlib.resources import files
+from pathlib import Path
 
 from watchfloor.classification.phrases import PhraseIndex
 from watchfloor.classification.tokens import tokenize
+from watchfloor.data_files import read_toml
 
 
 @dataclass(frozen=True)
@@ -17,9 +17,7 @@ class CountryPair:
     country_b: str
 
 
-_catalog = tomllib.loads(
-    files("watchfloor.tension").joinpath("data/catalog.toml").read_text(encoding="utf-8")
-)
+_catalog = read_toml(Path(__file__).parent / "data" / "catalog.toml")
 _activity_phrases = PhraseIndex((phrase, phrase) for phrase in _catalog["activity_phrases"])
 
 PAIRS = tuple(

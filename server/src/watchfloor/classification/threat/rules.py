@@ -1,18 +1,18 @@
-"""Loads threat_rules.toml, whose header describes the format."""
+"""Loads data/rules.toml, whose header describes the format."""
 
-import tomllib
 from dataclasses import dataclass
 from enum import StrEnum
 from functools import cache
 from itertools import product
 from pathlib import Path
-from typing import NamedTuple
+from typing import Any, NamedTuple
 
 from watchfloor.classification.phrases import PhraseIndex
 from watchfloor.classification.tokens import tokenize
+from watchfloor.data_files import read_toml
 from watchfloor.enums import THREAT_RANK, Threat
 
-RULES_PATH = Path(__file__).with_suffix(".toml")
+RULES_PATH = Path(__file__).parent / "data" / "rules.toml"
 
 
 class Scope(StrEnum):
@@ -50,12 +50,11 @@ class RuleSet(NamedTuple):
 
 @cache
 def load_rule_set() -> RuleSet:
-    return parse_rule_set(RULES_PATH.read_text(encoding="utf-8"))
+    return parse_rule_set(read_toml(RULES_PATH))
 
 
-def parse_rule_set(source: str) -> RuleSet:
-    """Parse TOML source; raise ValueError for an undefined level, scope or term group."""
-    document = tomllib.loads(source)
+def parse_rule_set(document: dict[str, Any]) -> RuleSet:
+    """Raise ValueError for an undefined level, scope or term group."""
     defined_groups = {*document["terms"], *document["death_tolls"]}
     rules = [
         _parse_rule(Threat(level), table, defined_groups)
@@ -68,10 +67,8 @@ def parse_rule_set(source: str) -> RuleSet:
 
 
 def _parse_rule(threat: Threat, table: dict[str, list[str]], defined_groups: set[str]) -> Rule:
-    if (
-        undefined_groups := {group for groups in table.values() for group in groups}
-        - defined_groups
-    ):
+    used_groups = {group for groups in table.values() for group in groups}
+    if undefined_groups := used_groups - defined_groups:
         raise ValueError(f"{threat} rule {table} has undefined groups {sorted(undefined_groups)}")
     required = frozenset(
         (Scope(key), group) for key in table.keys() - {"unless"} for group in table[key]

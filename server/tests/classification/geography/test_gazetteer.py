@@ -1,18 +1,26 @@
 from collections import Counter
 
-from watchfloor.classification.gazetteer import load_gazetteer
-from watchfloor.classification.gazetteer_files import read_rows, read_term_tables
+from watchfloor.classification.geography.gazetteer import GAZETTEER_DIRECTORY, load_gazetteer
 from watchfloor.classification.tokens import tokenize
+from watchfloor.data_files import read_csv, read_toml
 
 
 def test_every_sense_is_a_gazetteer_name_or_none():
-    senses = {sense for table in read_term_tables("senses.toml").values() for sense in table}
+    senses = {
+        sense
+        for table in read_toml(GAZETTEER_DIRECTORY / "senses.toml").values()
+        for sense in table
+    }
     assert senses - set(load_gazetteer().entries) == {"none"}
 
 
 def test_curated_names_are_defined_once():
-    names = [name for row in read_rows("places.csv") for name in row["names"].split("|")]
-    for table in read_term_tables("terms.toml").values():
+    names = [
+        name
+        for row in read_csv(GAZETTEER_DIRECTORY / "places.csv")
+        for name in row["names"].split("|")
+    ]
+    for table in read_toml(GAZETTEER_DIRECTORY / "terms.toml").values():
         names += [name for group in table.values() for name in group]
     name_counts = Counter(tokenize(name).words for name in names)
     assert [words for words, count in name_counts.items() if count > 1] == []

@@ -7,8 +7,8 @@ from datetime import datetime, timedelta
 from typing import NamedTuple
 
 from watchfloor.classification.geography import Geography, classify_geography
-from watchfloor.classification.story_locations import has_location_conflict
-from watchfloor.classification.story_terms import compute_term_frequencies
+from watchfloor.classification.stories.locations import has_location_conflict
+from watchfloor.classification.stories.terms import compute_term_frequencies
 
 STORY_WINDOW = timedelta(hours=48)
 # An item that arrives one window late can still join a story that began one window before it.

@@ -1,6 +1,8 @@
+import tomllib
+
 import pytest
 
-from watchfloor.classification.threat_rules import parse_rule_set
+from watchfloor.classification.threat.rules import parse_rule_set
 
 TERMS = """
 [death_tolls]
@@ -11,16 +13,20 @@ attack = ["@actor strikes/shells"]
 """
 
 
+def parse_rules(source):
+    return parse_rule_set(tomllib.loads(source + TERMS))
+
+
 def test_term_expands_alternatives_and_group_references():
-    terms = parse_rule_set(f"[rules]{TERMS}").terms
+    terms = parse_rules("[rules]").terms
     assert terms.find_matches(("navy", "shells")) == [(0, 2, (("navy shells",), {"attack"}))]
 
 
 def test_rule_with_undefined_group_is_rejected():
     with pytest.raises(ValueError, match=r"undefined groups \['atack'\]"):
-        parse_rule_set('rules.high = [{ title = ["atack"] }]' + TERMS)
+        parse_rules('rules.high = [{ title = ["atack"] }]')
 
 
 def test_rule_with_undefined_scope_is_rejected():
     with pytest.raises(ValueError, match="'body' is not a valid Scope"):
-        parse_rule_set('rules.high = [{ body = ["attack"] }]' + TERMS)
+        parse_rules('rules.high = [{ body = ["attack"] }]')

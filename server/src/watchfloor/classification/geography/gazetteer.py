@@ -1,15 +1,17 @@
-"""The index of geographic names, built from the files in data/gazetteer."""
+"""The index of geographic names, built from the files in data/."""
 
 from collections.abc import Iterator
 from dataclasses import dataclass
 from enum import StrEnum
 from functools import cache
+from pathlib import Path
 from typing import NamedTuple
 
-from watchfloor.classification.gazetteer_files import read_rows, read_term_tables
 from watchfloor.classification.phrases import PhraseIndex
+from watchfloor.data_files import read_csv, read_toml
 from watchfloor.enums import LocationPrecision, Region
 
+GAZETTEER_DIRECTORY = Path(__file__).parent / "data"
 NAME_SEPARATOR = "|"
 
 
@@ -66,19 +68,20 @@ class Gazetteer(NamedTuple):
 def load_gazetteer() -> Gazetteer:
     countries: dict[str, Entry] = {}
     entries: dict[str, Entry] = {}
-    country_rows = read_rows("countries.csv")
+    country_rows = read_csv(GAZETTEER_DIRECTORY / "countries.csv")
     for row in country_rows:
         countries[row["country"]] = _parse_place(row, EntryKind.COUNTRY, Region(row["region"]))
 
     # A later definition of a name replaces an earlier one, so curated files follow cities.csv.
-    for row in read_rows("cities.csv") + read_rows("places.csv"):
+    city_rows = read_csv(GAZETTEER_DIRECTORY / "cities.csv")
+    for row in city_rows + read_csv(GAZETTEER_DIRECTORY / "places.csv"):
         region = Region(row.get("region") or countries[row["country"]].region)
         entry = _parse_place(row, EntryKind(row["kind"]), region)
         entries.update(dict.fromkeys(row["names"].split(NAME_SEPARATOR), entry))
     entries.update(_read_term_entries(countries))
     entries.update((row["names"], countries[row["country"]]) for row in country_rows)
 
-    groups = read_term_tables("context.toml")["excluded"].values()
+    groups = read_toml(GAZETTEER_DIRECTORY / "context.toml")["excluded"].values()
     excluded_names = [name for group in groups for name in group]
     for name in excluded_names:
         entries.pop(name, None)
@@ -99,7 +102,7 @@ def _parse_place(row: dict[str, str], kind: EntryKind, region: Region) -> Entry:
 
 
 def _read_term_entries(countries: dict[str, Entry]) -> Iterator[tuple[str, Entry]]:
-    tables = read_term_tables("terms.toml")
+    tables = read_toml(GAZETTEER_DIRECTORY / "terms.toml")
     for code, names in tables["alias"].items():
         yield from ((name, countries[code]) for name in names)
     for kind in (EntryKind.DEMONYM, EntryKind.ACTOR):

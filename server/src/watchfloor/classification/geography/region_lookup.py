@@ -3,7 +3,8 @@
 import math
 from functools import cache
 
-from watchfloor.classification.gazetteer_files import read_rows
+from watchfloor.classification.geography.gazetteer import GAZETTEER_DIRECTORY
+from watchfloor.data_files import read_csv
 from watchfloor.enums import Region
 
 Vector = tuple[float, float, float]
@@ -35,7 +36,7 @@ def find_nearest_region(
 @cache
 def _load_region_points() -> dict[Vector, Region]:
     regions_by_vector = {}
-    for row in read_rows("region_points.csv"):
+    for row in read_csv(GAZETTEER_DIRECTORY / "region_points.csv"):
         latitude, longitude = float(row["latitude"]), float(row["longitude"])
         vector = convert_to_vector(latitude=latitude, longitude=longitude)
         regions_by_vector[vector] = Region(row["region"])

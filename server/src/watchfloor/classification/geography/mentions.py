@@ -1,12 +1,19 @@
 """Finds gazetteer names in an item and resolves each one from its context."""
 
-from watchfloor.classification.gazetteer import EntryKind, load_gazetteer
-from watchfloor.classification.gazetteer_files import read_term_tables
-from watchfloor.classification.mention_scoring import Mention, Role, score_mention
+from watchfloor.classification.geography.gazetteer import (
+    GAZETTEER_DIRECTORY,
+    EntryKind,
+    load_gazetteer,
+)
+from watchfloor.classification.geography.mention_scoring import Mention, Role, score_mention
 from watchfloor.classification.tokens import Tokens, tokenize
+from watchfloor.data_files import read_toml
 
-_SENSES = read_term_tables("senses.toml")
-_WORDS = {key: frozenset(words) for key, words in read_term_tables("context.toml")["words"].items()}
+_SENSES = read_toml(GAZETTEER_DIRECTORY / "senses.toml")
+_WORDS = {
+    key: frozenset(words)
+    for key, words in read_toml(GAZETTEER_DIRECTORY / "context.toml")["words"].items()
+}
 _NON_PLACE_KINDS = frozenset({EntryKind.ACTOR, EntryKind.HINT})
 
 

@@ -10,15 +10,19 @@ MAX_KEYWORD_WORD_COUNT = 5
 _UNITS = "one|two|three|four|five|six|seven|eight|nine"
 _TEENS = "ten|eleven|twelve|thirteen|fourteen|fifteen|sixteen|seventeen|eighteen|nineteen"
 _TENS = "twenty|thirty|forty|fifty|sixty|seventy|eighty|ninety"
+_MULTIPLIERS = {"dozen": 12, "hundred": 100, "thousand": 1000}
 _NUMBER_WORDS = {
     **{word: value for value, word in enumerate(f"{_UNITS}|{_TEENS}".split("|"), start=1)},
     **{word: 10 * value for value, word in enumerate(_TENS.split("|"), start=2)},
+    **_MULTIPLIERS,
     # A vague quantity has its minimum value.
-    **{"dozen": 12, "dozens": 24, "scores": 40, "hundred": 100, "hundreds": 200, "thousands": 2000},
+    **{"dozens": 24, "scores": 40, "hundreds": 200, "thousands": 2000},
 }
 _NON_PERSON_UNITS = "years?|months?|weeks?|days?|hours?|percent|per|million|km|miles?|birds|cattle"
+# The possessive "?+" keeps "two hundred cattle" from backtracking to a count of two.
 _COUNT = (
     rf"(?!(?:19|20)(?!00)\d\d\b)(?P<count>[0-9]{{1,6}}|{'|'.join(_NUMBER_WORDS)})"
+    rf"(?:(?<=[a-z]) (?P<multiplier>{'|'.join(_MULTIPLIERS)})\b)?+"
     rf"(?: (?:{_UNITS}))?\b(?!\.\d| (?:{_NON_PERSON_UNITS})\b)"
 )
 _QUALIFIER = (
@@ -87,8 +91,9 @@ def _parse_match(match: re.Match[str]) -> PhraseMatch[DeathToll]:
     start = match.string.count(" ", 0, match.start())
     word_count = len(match[0].split())
     count = match["count"]
+    multiplier = _MULTIPLIERS.get(match["multiplier"], 1)
     toll = DeathToll(
-        death_count=_NUMBER_WORDS.get(count) or int(count),
+        death_count=(_NUMBER_WORDS.get(count) or int(count)) * multiplier,
         keywords=(match[0],) if word_count <= MAX_KEYWORD_WORD_COUNT else (match["word"], count),
     )
     return PhraseMatch(start, start + word_count, toll)

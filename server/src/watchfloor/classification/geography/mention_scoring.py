@@ -4,7 +4,7 @@ from dataclasses import dataclass
 from functools import cache
 from typing import Literal
 
-from watchfloor.classification.gazetteer import Entry, EntryKind, Location, load_gazetteer
+from watchfloor.classification.geography.gazetteer import Entry, EntryKind, Location, load_gazetteer
 from watchfloor.enums import LocationPrecision, Region
 
 # In "Israel strikes Yemen, Oman says", the roles are agent, locative and unmarked.

@@ -2,8 +2,8 @@ import pytest
 from hypothesis import given, seed, settings
 from hypothesis import strategies as st
 
-from watchfloor.classification.gazetteer import load_gazetteer
 from watchfloor.classification.geography import Geography, Location, classify_geography
+from watchfloor.classification.geography.gazetteer import load_gazetteer
 
 
 def classify(title, summary=""):

@@ -1,6 +1,6 @@
 import pytest
 
-from watchfloor.classification.death_toll import find_death_tolls
+from watchfloor.classification.threat.death_toll import find_death_tolls
 from watchfloor.classification.tokens import tokenize
 
 
@@ -17,6 +17,10 @@ def find_death_counts(text):
         ("Seven soldiers killed", [7]),
         ("Twenty-two die in stampede", [20]),
         ("Dozens killed in raid", [24]),
+        ("Bombing kills two dozen", [24]),
+        ("Bombing kills 3, two dozen homes destroyed", [3]),
+        ("Three hundred villagers killed", [300]),
+        ("Death toll passes a thousand", [1000]),
         ("18 people, including three children, were killed", [18]),
         ("3 soldiers killed, dozens wounded", [3]),
         ("Four killed, thousands lose power", [4]),
@@ -38,6 +42,7 @@ def test_death_count_is_parsed(text, expected):
         "50 injured as gunman is shot dead",
         "500 could die this winter",
         "Virus kills 300 cattle",
+        "Virus kills two hundred cattle",
     ],
 )
 def test_other_number_is_not_a_death_count(text):

@@ -4,7 +4,7 @@ import math
 from collections.abc import Collection
 
 from watchfloor.classification.geography import Geography, Location
-from watchfloor.classification.region_lookup import convert_to_vector
+from watchfloor.classification.geography.region_lookup import convert_to_vector
 from watchfloor.enums import LocationPrecision
 
 # Publishers place one event in a village, its district or the nearest city.

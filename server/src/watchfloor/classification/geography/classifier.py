@@ -2,13 +2,10 @@
 
 from dataclasses import dataclass
 
-from watchfloor.classification.gazetteer import Location
-from watchfloor.classification.mention_scoring import Mention
-from watchfloor.classification.mentions import find_mentions
-from watchfloor.classification.region_lookup import find_region
+from watchfloor.classification.geography.gazetteer import Location
+from watchfloor.classification.geography.mention_scoring import Mention
+from watchfloor.classification.geography.mentions import find_mentions
 from watchfloor.enums import Region
-
-__all__ = ["Geography", "Location", "classify_geography", "find_region"]
 
 
 @dataclass(frozen=True, slots=True)

@@ -1,13 +1,13 @@
-"""Rates a news item's threat level with the keyword rules of threat_rules.toml."""
+"""Rates a news item's threat level with the keyword rules of data/rules.toml."""
 
 from functools import lru_cache
 from itertools import product
 from operator import attrgetter
 from typing import NamedTuple
 
-from watchfloor.classification.death_toll import find_death_tolls
 from watchfloor.classification.phrases import PhraseMatch
-from watchfloor.classification.threat_rules import Condition, Rule, Scope, Term, load_rule_set
+from watchfloor.classification.threat.death_toll import find_death_tolls
+from watchfloor.classification.threat.rules import Condition, Rule, Scope, Term, load_rule_set
 from watchfloor.classification.tokens import SENTENCE_BREAK, tokenize
 from watchfloor.enums import Threat
 
