@@ -59,3 +59,7 @@ export async function tapRoute(page: Page, featureId: string, offsetY = 0) {
     });
   await page.touchscreen.tap(x, y + offsetY);
 }
+
+export async function zoomIn(page: Page) {
+  await page.locator('.map-view').press('+');
+}

@@ -32,15 +32,12 @@ const layerPalettes: Record<ThemeName, LayerPalette> = {
   },
 };
 
-/** A marker has a dark fill in both themes, so it always uses the bright colours. */
-export const markerColors = {
-  ...layerPalettes.dark,
+/** More saturated than the threat colours for text, and the same in both themes. */
+export const storyColors = {
   critical: '#EF4444',
   high: '#F97316',
   medium: palettes.dark.medium,
-  low: palettes.dark.low,
-  fill: palettes.dark.background,
-  foreground: palettes.dark.textPrimary,
+  low: '#64748B',
 };
 
 export function useLayerColors(): LayerPalette {

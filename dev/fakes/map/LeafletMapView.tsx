@@ -11,8 +11,8 @@ import { convertFromLeaflet, convertToLeaflet, fitRegion, getVisibleRegion } fro
 const NATIVE_MIN_ZOOM = 2;
 const DEFAULT_ANIMATION_MS = 500;
 const NO_PADDING = { top: 0, right: 0, bottom: 0, left: 0 };
-// Leaflet draws markers and shapes on one copy of the world, so panning stops just past its edges.
-const PAN_BOUNDS = latLngBounds([-85, -220], [85, 220]);
+// Markers and shapes repeat only once across the antimeridian, so panning has to stop.
+const PAN_BOUNDS = latLngBounds([-85, -330], [85, 330]);
 
 function MapController({
   ref,

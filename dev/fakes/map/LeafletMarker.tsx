@@ -2,7 +2,7 @@ import { Asset } from 'expo-asset';
 import { divIcon, type LeafletEvent } from 'leaflet';
 import { useMemo, useState } from 'react';
 import { createPortal } from 'react-dom';
-import { Marker } from 'react-leaflet';
+import { Marker, useMap } from 'react-leaflet';
 
 import type { MarkerProps } from '@/device/mapPrimitives.types';
 
@@ -32,7 +32,12 @@ export function LeafletMarker({
   zIndex = 0,
 }: MarkerProps) {
   const [iconElement, setIconElement] = useState<HTMLElement>();
-  const position = useMemo(() => convertToLeaflet({ latitude, longitude }), [latitude, longitude]);
+  // Leaflet repeats only tiles, so the marker moves to the copy of the world that is in view.
+  const worldOffset = 360 * Math.round((useMap().getCenter().lng - longitude) / 360);
+  const position = useMemo(
+    () => convertToLeaflet({ latitude, longitude: longitude + worldOffset }),
+    [latitude, longitude, worldOffset],
+  );
 
   const content = (
     <div

@@ -17,7 +17,7 @@ import { formatUtcTime } from '@/utils/time';
 
 const CLOCK_INTERVAL_MS = 5000;
 /** In a narrower window, at font scale 1, the app's name does not fit beside the clock. */
-const MIN_WIDTH_FOR_NAME = 375;
+const MIN_INLINE_WIDTH = 375;
 const CONNECTION_COLORS = { live: 'success', connecting: 'low', offline: 'medium' } as const;
 
 export type MapPanel = 'search' | 'layers' | 'regions';
@@ -29,7 +29,7 @@ function StatusPill() {
   const time = formatUtcTime(useNow(CLOCK_INTERVAL_MS));
   const socketState = useConnectionStore((state) => (state.isSocketOpen ? 'live' : 'connecting'));
   const connection = useIsOffline() ? 'offline' : socketState;
-  const isStacked = width / fontScale < MIN_WIDTH_FOR_NAME;
+  const isStacked = width / fontScale < MIN_INLINE_WIDTH;
 
   return (
     <GlassView

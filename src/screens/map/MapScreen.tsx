@@ -23,6 +23,7 @@ import { MapHeader, type MapPanel } from './MapHeader';
 import type { StoryPin } from './mapItems';
 import { RegionSheet } from './RegionSheet';
 import { SearchPanel } from './SearchPanel';
+import { TabBarScrim } from './TabBarScrim';
 import { TilePlaceholder } from './TilePlaceholder';
 import { useMapSelection } from './useMapSelection';
 
@@ -86,6 +87,7 @@ export function MapScreen({ navigation, route }: TabScreenProps<'Map'>) {
           />
         )}
         <StatusBarScrim />
+        <TabBarScrim />
         <MapHeader
           hasMapControls={!hasSelection && tiles.urlTemplate !== undefined}
           onOpenPanel={setPanel}

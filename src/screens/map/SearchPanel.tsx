@@ -10,7 +10,7 @@ import { useIsPro } from '@/hooks/useEntitlement';
 
 import { ItemRow } from './ItemRow';
 import type { Feature } from './mapItems';
-import { searchFeatures } from './searchFeatures';
+import { buildSearchIndex, searchFeatures } from './searchFeatures';
 
 interface SearchPanelProps {
   features: Feature[];
@@ -24,7 +24,8 @@ export function SearchPanel({ features, onSelect, onUnlock, onClose }: SearchPan
   const isPro = useIsPro();
   const [text, setText] = useState('');
   const query = useDeferredValue(text.trim());
-  const results = useMemo(() => (query ? searchFeatures(features, query) : []), [features, query]);
+  const searchIndex = useMemo(() => buildSearchIndex(features), [features]);
+  const results = useMemo(() => searchFeatures(searchIndex, query), [searchIndex, query]);
 
   const emptyState = query ? (
     <EmptyState

@@ -3,7 +3,8 @@ import Svg, { Circle } from 'react-native-svg';
 
 import type { Layer } from '@/api/features';
 import { Text } from '@/components/Text';
-import { markerColors } from '@/theme/layerColors';
+import { useColors } from '@/theme';
+import { useLayerColors } from '@/theme/layerColors';
 
 import type { PointItem } from '../mapItems';
 
@@ -27,6 +28,8 @@ export function listRingSegments(items: PointItem[]): RingSegment[] {
 
 /** A count inside a ring that shows each layer's share of it. */
 export function ClusterSymbol({ items }: { items: PointItem[] }) {
+  const colors = useColors();
+  const layerColors = useLayerColors();
   const segments = listRingSegments(items);
   const onlyLayer = segments.length === 1 ? segments[0]?.layer : undefined;
   const diameter = 22 + 2 * String(items.length).length;
@@ -38,13 +41,13 @@ export function ClusterSymbol({ items }: { items: PointItem[] }) {
   return (
     <View style={[styles.container, { width: diameter, height: diameter }]}>
       <Svg width={diameter} height={diameter} style={StyleSheet.absoluteFill}>
-        <Circle {...circle} r={diameter / 2} fill={markerColors.fill} />
+        <Circle {...circle} r={diameter / 2} fill={colors.surface} />
         {segments.map(({ layer, offset, count }) => (
           <Circle
             key={layer}
             {...circle}
             fill="none"
-            stroke={markerColors[layer]}
+            stroke={layerColors[layer]}
             strokeWidth={RING_WIDTH}
             strokeDasharray={[Math.max(1, count * itemLength - gap), circumference]}
             strokeDashoffset={-offset * itemLength}
@@ -54,7 +57,7 @@ export function ClusterSymbol({ items }: { items: PointItem[] }) {
       <Text
         variant="badge"
         allowFontScaling={false}
-        style={{ color: markerColors[onlyLayer ?? 'foreground'] }}
+        style={onlyLayer && { color: layerColors[onlyLayer] }}
       >
         {items.length}
       </Text>

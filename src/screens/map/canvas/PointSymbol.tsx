@@ -1,8 +1,8 @@
 import { memo, type PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { applyOpacity, radii } from '@/theme';
-import { markerColors, useLayerColors } from '@/theme/layerColors';
+import { applyOpacity, radii, useColors } from '@/theme';
+import { storyColors, useLayerColors } from '@/theme/layerColors';
 
 import { LayerIcon } from '../LayerIcon';
 import type { PointItem, StoryPin } from '../mapItems';
@@ -12,7 +12,7 @@ const HIGHLIGHTED_SITE_DIAMETER = 30;
 const HALO_WIDTH = 8;
 
 /** 5 points at magnitude 2.5, 15 at magnitude 5 and 33 at magnitude 7. */
-export function getQuakeDiameter(magnitude: number): number {
+function getQuakeDiameter(magnitude: number): number {
   return Math.round(4 + 0.085 * magnitude ** 3);
 }
 
@@ -29,13 +29,14 @@ function Circle({ diameter, fillColor, strokeColor, children }: CircleProps) {
 }
 
 function StorySymbol({ pin, isHighlighted }: { pin: StoryPin; isHighlighted: boolean }) {
-  const color = markerColors[pin.newsItem.threat];
+  const colors = useColors();
+  const color = storyColors[pin.newsItem.threat];
   const size = isHighlighted ? 15 : 11;
   // A hollow diamond marks a country, not the site of the event.
   const colorStyle =
     pin.location.precision === 'country'
-      ? { backgroundColor: markerColors.fill, borderColor: color, borderWidth: 2.5 }
-      : { backgroundColor: color, borderColor: markerColors.foreground, borderWidth: 1.5 };
+      ? { backgroundColor: colors.surface, borderColor: color, borderWidth: 2.5 }
+      : { backgroundColor: color, borderColor: colors.onButton, borderWidth: 1.5 };
 
   return (
     <Circle
@@ -57,22 +58,19 @@ export const PointSymbol = memo(function PointSymbol({
   item,
   isHighlighted = false,
 }: PointSymbolProps) {
-  const quakeColor = useLayerColors().quake;
+  const colors = useColors();
+  const layerColors = useLayerColors();
   if (item.layer === 'story') return <StorySymbol pin={item} isHighlighted={isHighlighted} />;
 
-  const color = markerColors[item.layer];
+  const color = layerColors[item.layer];
   if (isHighlighted) {
     return (
       <Circle
         diameter={HIGHLIGHTED_SITE_DIAMETER + 2 * HALO_WIDTH}
         fillColor={applyOpacity(color, 0.3)}
       >
-        <Circle
-          diameter={HIGHLIGHTED_SITE_DIAMETER}
-          fillColor={color}
-          strokeColor={markerColors.fill}
-        >
-          <LayerIcon layer={item.layer} size={18} color={markerColors.fill} />
+        <Circle diameter={HIGHLIGHTED_SITE_DIAMETER} fillColor={color} strokeColor={colors.surface}>
+          <LayerIcon layer={item.layer} size={18} color={colors.surface} />
         </Circle>
       </Circle>
     );
@@ -83,12 +81,12 @@ export const PointSymbol = memo(function PointSymbol({
       <Circle
         diameter={getQuakeDiameter(item.magnitude)}
         fillColor={fillColor}
-        strokeColor={quakeColor}
+        strokeColor={color}
       />
     );
   }
   return (
-    <Circle diameter={SITE_DIAMETER} fillColor={markerColors.fill} strokeColor={color}>
+    <Circle diameter={SITE_DIAMETER} fillColor={colors.surface} strokeColor={color}>
       <LayerIcon layer={item.layer} size={13} color={color} />
     </Circle>
   );

@@ -2,9 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Text } from '@/components/Text';
+import { useNow } from '@/hooks/useNow';
 import { createStyleHook, spacing } from '@/theme';
 
-import { listFacts } from './featureFacts';
+import { getDescription, listFacts } from './featureFacts';
 import { NearbyRoutes } from './NearbyRoutes';
 import { describeGeometry, describeSource } from './provenance';
 import { VulnerabilityCard } from './VulnerabilityCard';
@@ -18,13 +19,12 @@ interface FeatureDetailsProps {
 export function FeatureDetails({ feature, onOpenRoute }: FeatureDetailsProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const description = getDescription(feature, useNow());
   const facts = listFacts(feature);
 
   return (
     <View style={styles.details}>
-      {feature.layer !== 'quake' && feature.description !== '' && (
-        <Text color="textSecondary">{feature.description}</Text>
-      )}
+      {description !== '' && <Text color="textSecondary">{description}</Text>}
       {feature.layer === 'cable' && <VulnerabilityCard cable={feature} />}
       {facts.length > 0 && (
         <View style={styles.facts}>

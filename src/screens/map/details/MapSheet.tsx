@@ -1,4 +1,5 @@
 import { BottomSheetModal, BottomSheetView } from '@gorhom/bottom-sheet';
+import { LinearGradient } from 'expo-linear-gradient';
 import { type PropsWithChildren, type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -8,7 +9,7 @@ import { IconButton } from '@/components/IconButton';
 import { SheetBackground, SheetHandle } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { useSafeBottom } from '@/hooks/useBottomInset';
-import { spacing } from '@/theme';
+import { applyOpacity, spacing, useColors } from '@/theme';
 
 const MAX_HEIGHT_FRACTION = 0.56;
 /** On a short screen the fraction would leave no room between the header and the footer. */
@@ -37,6 +38,7 @@ export function MapSheet({
 }: MapSheetProps) {
   const { t } = useTranslation();
   const maxHeight = Math.max(MIN_HEIGHT_LIMIT, useWindowDimensions().height * MAX_HEIGHT_FRACTION);
+  const { surface } = useColors();
   const paddingBottom = useSafeBottom();
   const sheetRef = useRef<BottomSheetModal>(null);
   // The library also calls onDismiss after an unmount, when another sheet may already be open.
@@ -89,6 +91,7 @@ export function MapSheet({
           <ScrollView key={title} contentContainerStyle={styles.content}>
             {children}
           </ScrollView>
+          <LinearGradient colors={[applyOpacity(surface, 0), surface]} style={styles.fade} />
           {footer}
         </View>
       </BottomSheetView>
@@ -105,5 +108,6 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.md,
   },
   titles: { flex: 1 },
-  content: { paddingHorizontal: spacing.lg },
+  content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xl },
+  fade: { height: spacing.xxl, marginTop: -spacing.xxl, pointerEvents: 'none' },
 });

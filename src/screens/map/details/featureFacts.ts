@@ -1,7 +1,7 @@
 import { t } from 'i18next';
 
 import type { map } from '@/i18n/en/map';
-import { formatUtcDateTime } from '@/utils/time';
+import { formatTimeAgo, formatUtcDateTime } from '@/utils/time';
 
 import type { Feature } from '../mapItems';
 
@@ -89,4 +89,13 @@ export function listFacts(feature: Feature): Fact[] {
       value: String(values[name]),
       isLong: LONG_FACTS.includes(name),
     }));
+}
+
+export function getDescription(feature: Feature, now: number): string {
+  if (feature.layer !== 'quake') return feature.description;
+  return t('map.card.quakeDescription', {
+    magnitude: feature.magnitude.toFixed(1),
+    eventType: feature.eventType,
+    timeAgo: formatTimeAgo(feature.occurredAt, now),
+  });
 }

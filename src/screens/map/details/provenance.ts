@@ -23,11 +23,11 @@ export function describeGeometry(feature: Feature): string {
 
 export function describeSource(feature: Feature): string {
   if (feature.layer === 'quake') return t('map.card.source', { source: t('map.card.quakeSource') });
-
-  const sourceText = t('map.card.source', { source: feature.source });
-  if (feature.layer === 'movement' && feature.newsId) return sourceText;
+  if (feature.layer === 'movement' && feature.newsId) {
+    return t('map.card.source', { source: feature.source });
+  }
   return feature.checkedAt
-    ? joinDetails(sourceText, t('map.card.checked', { date: formatUtcDate(feature.checkedAt) }))
+    ? t('map.card.checked', { date: formatUtcDate(feature.checkedAt), source: feature.source })
     : joinDetails(
         t('map.card.unchecked'),
         t('map.card.updated', { date: formatUtcDate(feature.updatedAt) }),

@@ -24,7 +24,15 @@ function listPaths(geometry: MapItem['geometry']): Position[][] {
   }
 }
 
+// The scene index is rebuilt for each new story, while the shapes stay the same.
+const projectionCache = new WeakMap<MapItem['geometry'], ProjectedGeometry>();
+
 export function projectGeometry(geometry: MapItem['geometry']): ProjectedGeometry {
+  const cachedProjection = projectionCache.get(geometry);
+  if (cachedProjection) return cachedProjection;
+
   const paths = listPaths(geometry).map((path) => path.map(projectPosition));
-  return { paths, bounds: computeBounds(paths.flat()) };
+  const projection = { paths, bounds: computeBounds(paths.flat()) };
+  projectionCache.set(geometry, projection);
+  return projection;
 }
