@@ -22,7 +22,7 @@ const layerPalettes: Record<ThemeName, LayerPalette> = {
     conflict: '#E03E3E',
     base: '#2563EB',
     chokepoint: '#0F766E',
-    quake: '#B7791F',
+    quake: '#CF8700',
     nuclear: '#4D7C0F',
     pipeline: '#DD6B14',
     cable: '#0E7490',

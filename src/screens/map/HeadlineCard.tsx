@@ -10,7 +10,7 @@ import { useOpenArticle } from '@/hooks/useNewsItem';
 import { useNow } from '@/hooks/useNow';
 import { radii, sizes, spacing } from '@/theme';
 import { joinDetails, joinSentences } from '@/utils/text';
-import { formatAge, formatTimeAgo } from '@/utils/time';
+import { formatAge } from '@/utils/time';
 
 import { getTypeLabel } from './itemLabels';
 import type { StoryPin } from './mapItems';
@@ -31,27 +31,23 @@ export function HeadlineCard({ pin, position, count, onNext }: HeadlineCardProps
   const openArticle = useOpenArticle();
   const now = useNow();
   const { newsItem, location } = pin;
-  const details =
-    location.precision === 'country'
-      ? joinDetails(t('map.headlines.countryLevel'), formatAge(newsItem.publishedAt, now))
-      : formatTimeAgo(newsItem.publishedAt, now);
+  const details = joinDetails(
+    location.name,
+    location.precision === 'country' && t('map.headlines.countryLevel'),
+    formatAge(newsItem.publishedAt, now),
+  );
 
   return (
     <GlassView style={styles.card}>
       <Touchable
-        accessibilityLabel={joinSentences(
-          newsItem.title,
-          getTypeLabel(pin),
-          location.name,
-          details,
-        )}
+        accessibilityLabel={joinSentences(newsItem.title, getTypeLabel(pin), details)}
         onPress={() => openArticle(newsItem)}
         style={styles.content}
       >
         <View style={styles.metaLine}>
           <ThreatBadge threat={newsItem.threat} />
           <Text variant="caption" color="textTertiary" style={styles.details}>
-            {joinDetails(location.name, details)}
+            {details}
           </Text>
         </View>
         <Text variant="headline" numberOfLines={2}>

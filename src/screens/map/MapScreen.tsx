@@ -93,7 +93,7 @@ export function MapScreen({ navigation, route }: TabScreenProps<'Map'>) {
           onOpenPanel={setPanel}
           onHeightChange={setHeaderHeight}
         />
-        {selection.activeStory && !tiles.hasFailed && (
+        {selection.activeStory && tiles.urlTemplate && (
           <HeadlineCarousel
             pins={pins}
             activePin={selection.activeStory}

@@ -16,7 +16,7 @@ import {
 } from '../geometry/viewport';
 
 /** From Ukraine to the Horn of Africa. A phone cannot show the whole world. */
-const INITIAL_CAMERA: Camera = { center: projectPosition([42, 27]), zoom: 3.2 };
+const INITIAL_CAMERA: Camera = { center: projectPosition([42, 24]), zoom: 3.2 };
 const ANIMATION_DURATION_MS = 450;
 
 /** Each new object moves the camera once, as soon as the map is ready. */
