@@ -8,6 +8,7 @@ import { browserSecureStore } from './fakes/browserSecureStore';
 import { browserSharing } from './fakes/browserSharing';
 import { IframeWebView } from './fakes/IframeWebView';
 import { createBrowserTileStore, leafletMapPrimitives } from './fakes/map';
+import { browserNotifications } from './fakes/notifications/browserNotifications';
 import { browserStore } from './fakes/store/browserStore';
 import { API_URL } from './preview/serverUrls';
 
@@ -15,6 +16,7 @@ export function createBrowserDependencies(): AppDependencies {
   return {
     apiUrl: API_URL,
     network: browserNetwork,
+    notifications: browserNotifications,
     openDatabase: openDatabaseAsync,
     orientation: browserOrientation,
     secureStore: browserSecureStore,

@@ -2,6 +2,7 @@ import type { Database } from '@/database/database';
 import type { MapPrimitives } from '@/device/mapPrimitives.types';
 import type { Network } from '@/device/network.types';
 import type { Orientation } from '@/device/orientation.types';
+import type { Notifications } from '@/device/notifications.types';
 import type { Sharing } from '@/device/sharing.types';
 import type { TileStore } from '@/device/tileStore.types';
 import type { AppWebView } from '@/device/webView.types';
@@ -18,6 +19,7 @@ export interface SecureStore {
 export interface AppDependencies {
   apiUrl: string;
   network: Network;
+  notifications: Notifications;
   openDatabase(name: string): Promise<Database>;
   orientation: Orientation;
   secureStore: SecureStore;

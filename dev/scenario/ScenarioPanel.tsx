@@ -1,3 +1,4 @@
+import { AlertScenarios } from './AlertScenarios';
 import { NewsScenarios } from './NewsScenarios';
 import { ReportScenarios } from './ReportScenarios';
 import { SettingSelect } from './SettingSelect';
@@ -10,6 +11,7 @@ export function ScenarioPanel({ onReinstall }: { onReinstall: () => void }) {
       <h1>Scenarios</h1>
       <p>These controls drive the development fakes. They are not part of the app.</p>
       <NewsScenarios />
+      <AlertScenarios />
       <StoreScenarios />
       <ReportScenarios />
       <fieldset>

@@ -11,8 +11,11 @@ import { createTestStore, revokePro } from './billingFixtures';
 import { FakeServer } from './FakeServer';
 import { openTestDatabase } from './openTestDatabase';
 import { resetStores } from './resettableZustand';
+import { FakeNotifications } from '../fakes/notifications/FakeNotifications';
 
-function createTestDependencies(server: FakeServer): Omit<AppDependencies, 'storeBilling'> {
+function createTestDependencies(
+  server: FakeServer,
+): Omit<AppDependencies, 'notifications' | 'storeBilling'> {
   const databases: Record<string, Promise<Database>> = {};
   const secrets = new Map<string, string>();
 
@@ -40,8 +43,16 @@ function createTestDependencies(server: FakeServer): Omit<AppDependencies, 'stor
 export function createTestApp(overrides: Partial<AppDependencies> = {}) {
   const server = new FakeServer();
   revokePro({ server });
+  server.setResponse('PUT /alerts/preferences', null);
+  server.setResponse('PUT /alerts/token', null);
+  const notifications = new FakeNotifications();
   const store = createTestStore();
-  const dependencies = { ...createTestDependencies(server), storeBilling: store, ...overrides };
+  const dependencies = {
+    ...createTestDependencies(server),
+    notifications,
+    storeBilling: store,
+    ...overrides,
+  };
   let unmountApp: (() => void) | undefined;
 
   /** Starts the app from a deep link to `path`. A second call is a cold restart. */
@@ -53,7 +64,7 @@ export function createTestApp(overrides: Partial<AppDependencies> = {}) {
     await screen.findAllByRole(/button|tab/);
   }
 
-  return { server, store, dependencies, launchAt };
+  return { server, notifications, store, dependencies, launchAt };
 }
 
 export type TestApp = ReturnType<typeof createTestApp>;

@@ -6,6 +6,7 @@ import type { AppDependencies } from '@/dependencies';
 import { DeviceWebView } from './DeviceWebView';
 import { deviceMapPrimitives } from './mapPrimitives';
 import { createDeviceNetwork } from './network';
+import { deviceNotifications } from './notifications';
 import { deviceOrientation } from './orientation';
 import { deviceSharing } from './sharing';
 import { createDeviceTileStore } from './tileStore';
@@ -15,6 +16,7 @@ export function createDeviceDependencies(apiUrl: string): AppDependencies {
   return {
     apiUrl,
     network: createDeviceNetwork(),
+    notifications: deviceNotifications,
     openDatabase: openDatabaseAsync,
     orientation: deviceOrientation,
     secureStore,

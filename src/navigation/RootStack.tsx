@@ -1,6 +1,8 @@
 import { createStackNavigator } from '@react-navigation/stack';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { AlertHistoryScreen } from '@/screens/alerts/AlertHistoryScreen';
+import { AlertsScreen } from '@/screens/alerts/AlertsScreen';
 import { ArticleScreen } from '@/screens/article/ArticleScreen';
 import { BrowserScreen } from '@/screens/article/BrowserScreen';
 import { PlayerScreen } from '@/screens/broadcast/player/PlayerScreen';
@@ -36,6 +38,8 @@ export function RootStack() {
       <Stack.Screen name="Player" component={PlayerScreen} options={{ animation: 'fade' }} />
       <Stack.Screen name="Paywall" component={PaywallScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
+      <Stack.Screen name="Alerts" component={AlertsScreen} />
+      <Stack.Screen name="AlertHistory" component={AlertHistoryScreen} />
       <Stack.Screen name="DataSources" component={DataSourcesScreen} />
       <Stack.Screen name="Ratings" component={RatingsScreen} />
       <Stack.Screen name="Privacy" component={LegalScreen} />

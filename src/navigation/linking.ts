@@ -27,6 +27,8 @@ export const linking: LinkingOptions<RootStackParamList> = {
       Player: 'broadcast/:streamId',
       Paywall: 'pro',
       Settings: 'settings',
+      Alerts: 'alerts',
+      AlertHistory: 'alerts/history',
       DataSources: 'settings/sources',
       Ratings: 'settings/ratings',
       Privacy: 'privacy',

@@ -25,6 +25,8 @@ export type RootStackParamList = {
   Player: { streamId: string };
   Paywall: undefined;
   Settings: undefined;
+  Alerts: undefined;
+  AlertHistory: undefined;
   DataSources: undefined;
   Ratings: undefined;
   Privacy: undefined;

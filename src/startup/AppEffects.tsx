@@ -1,3 +1,7 @@
+import { useAlertPreferencesSync } from '@/hooks/alerts/useAlertPreferencesSync';
+import { useIncomingAlerts } from '@/hooks/alerts/useIncomingAlerts';
+import { useNotificationPermissionCheck } from '@/hooks/alerts/useNotificationPermissionCheck';
+import { usePushRegistration } from '@/hooks/alerts/usePushRegistration';
 import { useCachedNews } from '@/hooks/useCachedNews';
 import { useEntitlementSync } from '@/hooks/useEntitlementSync';
 import { useLiveUpdates } from '@/hooks/useLiveUpdates';
@@ -7,5 +11,9 @@ export function AppEffects() {
   useLiveUpdates();
   useEntitlementSync();
   useCachedNews();
+  useNotificationPermissionCheck();
+  usePushRegistration();
+  useAlertPreferencesSync();
+  useIncomingAlerts();
   return null;
 }

@@ -13,6 +13,7 @@ import type { AppDependencies } from '@/dependencies';
 import type { AppServices } from '@/services/appServices';
 import { BillingService } from '@/services/billing/BillingService';
 import { getOrCreateInstallId } from '@/services/installId';
+import { PushService } from '@/services/push/PushService';
 import { useConnectionStore } from '@/stores/connectionStore';
 
 import { createQueryClient } from './createQueryClient';
@@ -53,6 +54,7 @@ export async function createServices(dependencies: AppDependencies): Promise<App
     onReachabilityChange: (isServerReachable) => useConnectionStore.setState({ isServerReachable }),
   });
   const billing = new BillingService(dependencies.storeBilling, api);
+  const push = new PushService(dependencies.notifications, api);
 
-  return { installId, api, billing, queryClient, userDatabase };
+  return { installId, api, billing, push, queryClient, userDatabase };
 }

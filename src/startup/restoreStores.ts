@@ -2,6 +2,8 @@ import { t } from 'i18next';
 
 import type { Database } from '@/database/database';
 import { persistStore } from '@/database/storePersistence';
+import { useAlertSettingsStore } from '@/stores/alertSettingsStore';
+import { useAlertSyncStore } from '@/stores/alertSyncStore';
 import { advanceLease, useEntitlementStore } from '@/stores/entitlementStore';
 import { useLayerStore } from '@/stores/layerStore';
 import { usePreferencesStore } from '@/stores/preferencesStore';
@@ -14,6 +16,8 @@ export async function restoreStores(database: Database): Promise<void> {
   const options = { database, onWriteError: () => showNotice('danger', t('common.saveFailed')) };
 
   await Promise.all([
+    persistStore({ ...options, name: 'alertSettings', store: useAlertSettingsStore }),
+    persistStore({ ...options, name: 'alertSync', store: useAlertSyncStore }),
     persistStore({ ...options, name: 'entitlement', store: useEntitlementStore }),
     persistStore({ ...options, name: 'layers', store: useLayerStore }),
     persistStore({ ...options, name: 'preferences', store: usePreferencesStore }),

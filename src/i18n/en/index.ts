@@ -1,3 +1,4 @@
+export { alerts } from './alerts';
 export { article } from './article';
 export { broadcast } from './broadcast';
 export { common } from './common';

@@ -15,6 +15,7 @@ import { Text } from '@/components/Text';
 import type { RootScreenProps } from '@/navigation/types';
 import { type Appearance, setAppearance, usePreferencesStore } from '@/stores/preferencesStore';
 
+import { AlertsRow } from './AlertsRow';
 import { SubscriptionStatus } from './SubscriptionStatus';
 
 const APPEARANCES: Appearance[] = ['dark', 'light', 'system'];
@@ -33,6 +34,7 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>) {
 
         <Section title={t('settings.following')}>
           <RowGroup>
+            <AlertsRow onPress={() => navigation.navigate('Alerts')} />
             <WatchlistRow onPress={() => navigation.navigate('Watchlist')} />
           </RowGroup>
         </Section>

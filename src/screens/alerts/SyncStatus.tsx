@@ -1,0 +1,23 @@
+import { useTranslation } from 'react-i18next';
+
+import { Callout } from '@/components/Callout';
+import { useAlertSyncStore } from '@/stores/alertSyncStore';
+import { useIsOffline } from '@/stores/connectionStore';
+
+import { Warning } from './notes';
+
+export function SyncStatus() {
+  const { t } = useTranslation();
+  const { isWaitingToSync, hasRegistrationError } = useAlertSyncStore();
+  const isOffline = useIsOffline();
+
+  if (isWaitingToSync) {
+    return (
+      <Callout icon="sync" iconColor="medium">
+        {t('alerts.waitingToSync')}
+      </Callout>
+    );
+  }
+  if (hasRegistrationError && !isOffline) return <Warning>{t('alerts.registrationError')}</Warning>;
+  return null;
+}
