@@ -1,5 +1,9 @@
-import { View } from 'react-native';
-import FlashMessage, { type MessageComponentProps } from 'react-native-flash-message';
+import { Pressable, View } from 'react-native';
+import FlashMessage, {
+  hideMessage,
+  type MessageComponentProps,
+  type MessageOptions,
+} from 'react-native-flash-message';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -23,18 +27,26 @@ function Notice({ message }: MessageComponentProps) {
   const styles = useStyles();
   const marginTop = useSafeAreaInsets().top + spacing.sm;
 
+  // FlashMessage's own press handling reaches only a component that forwards its responder props.
+  function handlePress(): void {
+    hideMessage();
+    (message as MessageOptions).onPress?.();
+  }
+
   return (
-    <Card role="alert" style={[styles.notice, { marginTop }]}>
-      <Icon {...NOTICE_ICONS[message.type as NoticeType]} />
-      <View style={styles.text}>
-        <Text weight="semibold">{message.message}</Text>
-        {message.description ? (
-          <Text variant="label" weight="regular" color="textSecondary" numberOfLines={3}>
-            {message.description}
-          </Text>
-        ) : null}
-      </View>
-    </Card>
+    <Pressable onPress={handlePress} style={{ marginTop }}>
+      <Card role="alert" style={styles.notice}>
+        <Icon {...NOTICE_ICONS[message.type as NoticeType]} />
+        <View style={styles.text}>
+          <Text weight="semibold">{message.message}</Text>
+          {message.description ? (
+            <Text variant="label" weight="regular" color="textSecondary" numberOfLines={3}>
+              {message.description}
+            </Text>
+          ) : null}
+        </View>
+      </Card>
+    </Pressable>
   );
 }
 
