@@ -41,6 +41,9 @@ export function useLiveUpdates(): void {
       return;
     }
 
+    // Where the socket is blocked, its first failure triggers the refetch instead.
+    let isResuming = hasMissedUpdates.current;
+
     return openLiveConnection({
       network,
       apiUrl,
@@ -49,6 +52,7 @@ export function useLiveUpdates(): void {
         useConnectionStore.setState({ isSocketOpen: true, isServerReachable: true });
         if (hasMissedUpdates.current || !isServerReachable) void queryClient.invalidateQueries();
         hasMissedUpdates.current = false;
+        isResuming = false;
       },
       onMessage({ resources }) {
         for (const resource of resources) {
@@ -57,8 +61,10 @@ export function useLiveUpdates(): void {
       },
       onClose() {
         recordDisconnection();
+        if (isResuming) void queryClient.invalidateQueries();
+        isResuming = false;
         // Some networks block sockets but pass HTTP, so a closed socket alone is not "offline".
-        void probeServer(api);
+        if (useConnectionStore.getState().isServerReachable) void probeServer(api);
       },
     });
   }, [api, apiUrl, isAppActive, isDeviceConnected, network, queryClient]);

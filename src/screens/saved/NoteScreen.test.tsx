@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
-import { AppState } from 'react-native';
 
 import { buildSavedNews, createAppWithSavedItems } from '@dev/testing/savedFixtures';
+import { setAppState } from '@dev/testing/setAppState';
 
 async function typeNote(text) {
   const app = await createAppWithSavedItems([buildSavedNews({}, { note: 'Old note' })]);
@@ -10,10 +10,6 @@ async function typeNote(text) {
   fireEvent.changeText(await screen.findByDisplayValue('Old note'), text);
   return app;
 }
-
-afterEach(() => {
-  AppState.currentState = 'active';
-});
 
 test.each(['Done', 'Back'])('%s saves the note and returns to the list', async (label) => {
   await typeNote('Check insurer notices');
@@ -41,13 +37,9 @@ test('the note is saved after a pause in typing', async () => {
 });
 
 test('the note is saved at once when the app goes to the background', async () => {
-  const addListener = jest.mocked(AppState.addEventListener).mockClear();
   const app = await typeNote('Unfinished senten');
 
-  await act(async () => {
-    AppState.currentState = 'background';
-    for (const [, listener] of addListener.mock.calls) listener('background');
-  });
+  await setAppState('background');
 
   expect(await app.listNotes()).toEqual(['Unfinished senten']);
 });

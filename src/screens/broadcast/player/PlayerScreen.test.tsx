@@ -1,8 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { AccessibilityInfo, AppState, Dimensions } from 'react-native';
+import { AccessibilityInfo, Dimensions } from 'react-native';
 import { WebView } from 'react-native-webview';
 
 import { DeviceWebView } from '@/device/DeviceWebView';
+import { setAppState } from '@dev/testing/setAppState';
 import { buildChannel, buildWebcam, launchWithStreams } from '@dev/testing/streamFixtures';
 
 const PORTRAIT_WINDOW = Dimensions.get('window');
@@ -22,10 +23,6 @@ function spyOnPostMessage() {
   const handle = screen.UNSAFE_getByType(DeviceWebView).props.ref.current;
   return jest.spyOn(handle, 'postMessage');
 }
-
-afterEach(() => {
-  AppState.currentState = 'active';
-});
 
 test('the buffering indicator shows only while the video is not advancing', async () => {
   await launchPlayer();
@@ -120,13 +117,9 @@ test('playback stops offline and restarts on reconnection', async () => {
 });
 
 test('playback stops in the background', async () => {
-  const addListener = jest.mocked(AppState.addEventListener).mockClear();
   await launchPlayer();
 
-  act(() => {
-    AppState.currentState = 'background';
-    for (const [, listener] of addListener.mock.calls) listener('background');
-  });
+  await setAppState('background');
 
   expect(queryWebView()).toBeNull();
 });
