@@ -75,7 +75,8 @@ export function FeedList({ filter, lastVisitAt }: FeedListProps) {
         ListEmptyComponent={<FeedEmptyState query={pages.query} filter={filter} />}
         ListFooterComponent={rows.length > 0 ? <FeedFooter pages={pages} /> : null}
         refreshControl={<PullToRefresh onRefresh={pages.query.refetch} />}
-        onEndReached={pages.loadNextPage}
+        // The error footer changes the content height, which would fire this again in a loop.
+        onEndReached={pages.nextPageStatus === 'error' ? undefined : pages.loadNextPage}
         onScroll={(event) => setIsScrolled(event.nativeEvent.contentOffset.y > FREEZE_OFFSET)}
         scrollEventThrottle={16}
         windowSize={9}

@@ -54,6 +54,19 @@ test('an item that arrived live is in the cache', async () => {
   expect(screen.getByText('Arrived live')).toBeOnTheScreen();
 });
 
+test('an item that arrives live evicts the oldest of 300 cached items', async () => {
+  const liveItem = buildNewsItem({ title: 'Arrived live' });
+  const app = await createAppWithCache(buildNewsItems(300));
+  app.server.setResponse('GET /news', buildNewsPage([liveItem]));
+  act(() => app.server.announceChange('news'));
+  await screen.findByText('Arrived live');
+
+  act(() => app.server.setOnline(false));
+  await app.launchAt('feed');
+
+  expect(screen.getByTestId('feed-list').props.data).toHaveLength(300);
+});
+
 test('an offline search looks through the cache', async () => {
   await restartOffline([
     buildNewsItem({ title: 'Aid reaches El Fasher' }),

@@ -80,6 +80,36 @@ test('the end of the list loads the next page', async () => {
   await waitFor(() => expect(getListedTitles()).toEqual(['Newer', 'Older']));
 });
 
+test('a failed page is not requested again until Retry is pressed', async () => {
+  const firstPage = buildNewsPage([buildNewsItem()], 'page-2');
+  const app = await launchFeed(({ params }) =>
+    params.cursor ? new ErrorResponse(429, 'rate_limited') : firstPage,
+  );
+  fireEvent.press(await screen.findByText('Load older items'));
+  await screen.findByText('Could not load older items.');
+
+  await act(async () => fireEvent(screen.getByTestId('feed-list'), 'endReached'));
+
+  expect(app.server.requests.filter(({ params }) => params?.cursor)).toHaveLength(1);
+});
+
+test('loaded pages stay listed while scrolled when a refresh has no overlap', async () => {
+  const latestPage = buildNewsPage([buildNewsItem()], 'after-latest');
+  const firstPage = buildNewsPage([buildNewsItem({ title: 'Newer' })], 'page-2');
+  const secondPage = buildNewsPage([buildNewsItem({ title: 'Older' })]);
+  const app = await launchFeed(({ params }) => (params.cursor ? secondPage : firstPage));
+  const loadButton = await screen.findByText('Load older items');
+  scrollFeed(5000);
+  fireEvent.press(loadButton);
+  await waitFor(() => expect(getListedTitles()).toHaveLength(2));
+  app.server.setResponse('GET /news', latestPage);
+
+  act(() => app.server.announceChange('news'));
+  await screen.findByText('1 new');
+
+  expect(getListedTitles()).toEqual(['Newer', 'Older']);
+});
+
 describe('filters', () => {
   const europeItem = buildNewsItem({ title: 'Talks in Geneva', region: 'europe' });
   const asiaItem = buildNewsItem({ title: 'Blockade off Taiwan', region: 'asia', threat: 'high' });

@@ -11,6 +11,7 @@ import type { NewsPage } from '@/api/types';
 import { addToCachedNews } from '@/hooks/useCachedNews';
 import { useServices } from '@/services/appServices';
 import { removeDuplicateItems } from '@/utils/newsItems';
+import { HOUR_MS } from '@/utils/time';
 
 import { mergeFirstPage } from './mergeFirstPage';
 import { isFilterEmpty } from './useNewsFilter';
@@ -34,6 +35,8 @@ export function useNewsPages(filter: NewsFilter): NewsPages {
       return mergeFirstPage(firstPage, queryClient.getQueryData<NewsPage>(queryKey));
     },
     refetchInterval: NEWS_REFRESH_INTERVAL_MS,
+    // Every search text is a query of its own, so unused ones are evicted.
+    gcTime: HOUR_MS,
     enabled: useIsFocused(),
   });
 

@@ -27,8 +27,12 @@ function splitNewItems(items: NewsItem[], snapshot: NewsItem[] | null): StableIt
  */
 export function useStableItems(items: NewsItem[], isFrozen: boolean): StableItems {
   const [snapshot, setSnapshot] = useState<NewsItem[] | null>(null);
-  if (isFrozen && !snapshot) setSnapshot(items);
+  const stableItems = useMemo(() => splitNewItems(items, snapshot), [items, snapshot]);
+
+  // Appended pages join the snapshot, so they stay when a refresh replaces all of `items`.
+  const { visibleItems } = stableItems;
+  if (isFrozen && visibleItems.length !== snapshot?.length) setSnapshot(visibleItems);
   if (!isFrozen && snapshot) setSnapshot(null);
 
-  return useMemo(() => splitNewItems(items, snapshot), [items, snapshot]);
+  return stableItems;
 }
