@@ -12,7 +12,6 @@ export interface AppWebViewProps extends Pick<
   | 'allowsBackForwardNavigationGestures'
   | 'allowsInlineMediaPlayback'
   | 'mediaPlaybackRequiresUserAction'
-  | 'originWhitelist'
   | 'scrollEnabled'
   | 'style'
 > {
@@ -20,6 +19,7 @@ export interface AppWebViewProps extends Pick<
   source: { uri: string } | { html: string };
   onLoad?: () => void;
   onError?: () => void;
+  onNavigationStateChange?: (state: { url: string }) => void;
   onMessage?: (event: { nativeEvent: { data: string } }) => void;
 }
 

@@ -23,7 +23,6 @@ export const article = {
   browser: {
     page: 'Source page',
     openExternally: 'Open in your browser',
-    openFailed: 'No browser could open this link.',
     failedTitle: 'Could not load the page',
     failedMessage: 'Check your connection, or try the page in your own browser.',
   },

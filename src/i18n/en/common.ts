@@ -16,6 +16,7 @@ export const common = {
   refreshFailed: 'Could not refresh. Try again shortly.',
   saveFailed: 'Could not save. Check that your phone has free storage.',
   shareFailed: 'Could not open the share sheet. Try again.',
+  linkFailed: 'No browser could open this link.',
   sourceCount_one: '{{count}} source',
   sourceCount_other: '{{count}} sources',
   tabBar: 'Main',

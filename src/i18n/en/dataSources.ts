@@ -31,5 +31,4 @@ export const dataSources = {
     },
   },
   credits: 'Checked against',
-  linkFailed: 'Could not open the link.',
 } as const;

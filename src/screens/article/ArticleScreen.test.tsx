@@ -104,9 +104,36 @@ describe('in-app browser', () => {
     expect(webView.props.source).toEqual({ uri: 'https://news.test/port' });
   });
 
-  test('a page that fails to load says so', async () => {
-    fireEvent(await openSource(), 'error');
+  test.each(['error', 'contentProcessDidTerminate', 'renderProcessGone'])(
+    'the %s event shows the failure state',
+    async (eventName) => {
+      fireEvent(await openSource(), eventName);
 
-    expect(screen.getByText('Could not load the page')).toBeOnTheScreen();
+      expect(screen.getByText('Could not load the page')).toBeOnTheScreen();
+    },
+  );
+
+  test('the header shows the host of the current page', async () => {
+    fireEvent(await openSource(), 'navigationStateChange', { url: 'https://other.test/login' });
+
+    expect(screen.getByText('other.test')).toBeOnTheScreen();
+  });
+
+  test('a page can navigate only to web URLs', async () => {
+    const { onShouldStartLoadWithRequest } = (await openSource()).props;
+    const urls = ['https://other.test', 'about:srcdoc', 'watchfloor://pro', 'tel:123'];
+
+    expect(urls.filter((url) => onShouldStartLoadWithRequest({ url }))).toEqual([
+      'https://other.test',
+      'about:srcdoc',
+    ]);
+  });
+
+  test('an unparsable URL does not crash the app', async () => {
+    await launchArticle(buildNewsItem({ url: 'https://news.test:port/' }));
+
+    fireEvent.press(screen.getByText('Read source'));
+
+    expect(await screen.findByLabelText('Open in your browser')).toBeOnTheScreen();
   });
 });

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking, View } from 'react-native';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { NewsItem } from '@/api/types';
 import { EmptyState } from '@/components/EmptyState';
@@ -13,14 +14,15 @@ import { useDependencies } from '@/dependencies';
 import { useNewsItem } from '@/hooks/useNewsItem';
 import type { RootScreenProps } from '@/navigation/types';
 import { createStyleHook } from '@/theme';
-import { showNotice } from '@/utils/notices';
+import { openExternalUrl } from '@/utils/openExternalUrl';
 
 import { ArticlePlaceholder } from './ArticlePlaceholder';
 
-function SourcePage({ url }: { url: string }) {
+function SourcePage({ url, onNavigate }: { url: string; onNavigate: (url: string) => void }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { WebView } = useDependencies();
+  const paddingBottom = useSafeAreaInsets().bottom;
   const [isLoading, setIsLoading] = useState(true);
   const [hasFailed, setHasFailed] = useState(false);
 
@@ -44,7 +46,7 @@ function SourcePage({ url }: { url: string }) {
 
   // A news page is readable long before its load event, so the indicator does not cover it.
   return (
-    <View style={styles.page}>
+    <View style={[styles.page, { paddingBottom }]}>
       <WebView
         accessibilityLabel={t('article.browser.page')}
         source={{ uri: url }}
@@ -52,6 +54,7 @@ function SourcePage({ url }: { url: string }) {
         allowsInlineMediaPlayback
         onLoad={() => setIsLoading(false)}
         onError={() => setHasFailed(true)}
+        onNavigationStateChange={(state) => onNavigate(state.url)}
       />
       {isLoading && <Skeleton style={styles.loadingBar} />}
     </View>
@@ -60,21 +63,18 @@ function SourcePage({ url }: { url: string }) {
 
 function Browser({ item }: { item: NewsItem }) {
   const { t } = useTranslation();
-
-  function openExternally(): void {
-    Linking.openURL(item.url).catch(() => showNotice('danger', t('article.browser.openFailed')));
-  }
+  const [currentUrl, setCurrentUrl] = useState(item.url);
 
   return (
     <Screen>
-      <StackHeader title={item.source} subtitle={new URL(item.url).hostname}>
+      <StackHeader title={item.source} subtitle={URL.parse(currentUrl)?.hostname}>
         <IconButton
           icon="compass-outline"
           accessibilityLabel={t('article.browser.openExternally')}
-          onPress={openExternally}
+          onPress={() => openExternalUrl(item.url)}
         />
       </StackHeader>
-      <SourcePage url={item.url} />
+      <SourcePage url={item.url} onNavigate={setCurrentUrl} />
     </Screen>
   );
 }

@@ -1,6 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
 
 import { fetchCredits } from '@/api/sources';
 import { ErrorState } from '@/components/ErrorState';
@@ -12,7 +11,7 @@ import { RowGroup } from '@/components/rows/RowGroup';
 import { ScreenScrollView } from '@/components/ScreenScrollView';
 import { Section } from '@/components/Section';
 import { useServices } from '@/services/appServices';
-import { showNotice } from '@/utils/notices';
+import { openExternalUrl } from '@/utils/openExternalUrl';
 
 import { RowsSkeleton } from './RowsSkeleton';
 
@@ -24,17 +23,12 @@ const NOTES = [
 ] as const;
 
 function CatalogCredits() {
-  const { t } = useTranslation();
   const { api } = useServices();
   const { data, error, refetch } = useQuery({
     queryKey: ['credits'],
     queryFn: () => fetchCredits(api),
     meta: { isPersisted: true },
   });
-
-  function openUrl(url: string): void {
-    Linking.openURL(url).catch(() => showNotice('danger', t('dataSources.linkFailed')));
-  }
 
   if (!data) return error ? <ErrorState error={error} onRetry={refetch} /> : <RowsSkeleton />;
   return (
@@ -45,7 +39,7 @@ function CatalogCredits() {
           title={name}
           subtitle={licence}
           trailing={<Icon name="open-outline" size={16} color="textTertiary" />}
-          onPress={() => openUrl(url)}
+          onPress={() => openExternalUrl(url)}
         />
       ))}
     </RowGroup>
