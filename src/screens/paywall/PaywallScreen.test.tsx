@@ -93,6 +93,18 @@ test('an unconfirmed purchase is submitted at the next launch', async () => {
   expect(await screen.findByText('You have Pro')).toBeOnTheScreen();
 });
 
+test('an unconfirmed purchase that the server later rejects is shown as rejected', async () => {
+  const { server } = await openPaywall();
+  act(() => server.setOnline(false));
+  pressButton(SUBSCRIBE_LABEL);
+  await screen.findByText(/Your purchase is safe/);
+  server.setResponse('POST /billing/purchases', new ErrorResponse(400, 'invalid_receipt'));
+
+  act(() => server.setOnline(true));
+
+  expect(await screen.findByText(/We could not verify this purchase/)).toBeOnTheScreen();
+});
+
 test('Retry loads the plans after a store error', async () => {
   const app = createTestApp();
   app.store.setScenario('error');

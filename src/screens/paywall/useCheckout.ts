@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 
 import type { PlanId } from '@/api/billing';
-import { useHasUnconfirmedPurchase } from '@/hooks/useEntitlement';
+import { useHasUnconfirmedPurchase, useIsPro } from '@/hooks/useEntitlement';
 import { useServices } from '@/services/appServices';
 import type { BillingResult } from '@/services/billing/BillingService';
 import { StoreTimeoutError } from '@/services/billing/storeTimeout';
@@ -19,6 +19,7 @@ export interface Checkout {
 /** Runs a purchase or a restore and reports the status of the latest one. */
 export function useCheckout(): Checkout {
   const { billing } = useServices();
+  const isPro = useIsPro();
   const hasUnconfirmedPurchase = useHasUnconfirmedPurchase();
   const { data, error, isPending, variables, mutate } = useMutation({
     mutationFn: (action: PlanId | 'restore') =>
@@ -28,7 +29,10 @@ export function useCheckout(): Checkout {
   function getStatus(): CheckoutStatus {
     if (isPending) return variables === 'restore' ? 'restoring' : 'purchasing';
     if (error) return error instanceof StoreTimeoutError ? 'storeTimeout' : 'storeError';
-    return hasUnconfirmedPurchase ? 'unconfirmed' : (data ?? 'idle');
+    if (hasUnconfirmedPurchase) return 'unconfirmed';
+    // A resubmission has since got the server's decision.
+    if (data === 'unconfirmed') return isPro ? 'purchased' : 'rejected';
+    return data ?? 'idle';
   }
 
   return {
