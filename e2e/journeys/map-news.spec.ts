@@ -5,6 +5,7 @@ import { getNewsCards, publishItem, searchNews } from '../support/news';
 
 test('Related news opens the feed filtered to the region of the feature', async ({ page }) => {
   await openMap(page);
+  await expect(getButton(page, /^Earthquake\. .* Bandar Abbas/)).toBeAttached();
   await getButton(page, 'Maritime chokepoint. Strait of Hormuz').tap();
   // Sample quakes lie under the same marker.
   await getButton(getSheet(page, /at this spot$/), /^Strait of Hormuz/).tap();

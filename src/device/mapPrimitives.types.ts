@@ -57,7 +57,6 @@ export interface MarkerProps extends Pick<
   | 'anchor'
   | 'children'
   | 'coordinate'
-  | 'image'
   | 'opacity'
   | 'stopPropagation'
   | 'testID'
@@ -69,16 +68,9 @@ export interface MarkerProps extends Pick<
 
 type ShapePropName = 'coordinates' | 'strokeColor' | 'strokeWidth' | 'tappable' | 'testID';
 
-export interface PolygonProps extends Pick<MapPolygonProps, ShapePropName | 'fillColor' | 'holes'> {
-  onPress?: () => void;
-}
+export type PolygonProps = Pick<MapPolygonProps, ShapePropName | 'fillColor' | 'holes'>;
 
-export interface PolylineProps extends Pick<
-  MapPolylineProps,
-  ShapePropName | 'lineCap' | 'lineDashPattern'
-> {
-  onPress?: () => void;
-}
+export type PolylineProps = Pick<MapPolylineProps, ShapePropName | 'lineCap' | 'lineDashPattern'>;
 
 /** The subset of react-native-maps that the app uses. Shapes stack in mount order, as on iOS. */
 export interface MapPrimitives {

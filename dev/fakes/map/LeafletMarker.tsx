@@ -1,4 +1,3 @@
-import { Asset } from 'expo-asset';
 import { divIcon, type LeafletEvent } from 'leaflet';
 import { useMemo, useState } from 'react';
 import { createPortal } from 'react-dom';
@@ -13,18 +12,11 @@ const ANDROID_DEFAULT_ANCHOR = { x: 0.5, y: 1 };
 const Z_INDEX_STEP = 10_000;
 const EMPTY_ICON = divIcon({ className: '', iconSize: [0, 0] });
 
-function MarkerImage({ image }: Required<Pick<MarkerProps, 'image'>>) {
-  const uri = typeof image === 'object' ? image.uri : Asset.fromModule(image).uri;
-  // Android draws one bitmap pixel on one screen pixel.
-  return <img alt="" srcSet={`${uri} ${window.devicePixelRatio}x`} style={{ display: 'block' }} />;
-}
-
 export function LeafletMarker({
   accessibilityLabel,
   anchor = ANDROID_DEFAULT_ANCHOR,
   children,
   coordinate: { latitude, longitude },
-  image,
   onPress,
   opacity = 1,
   stopPropagation = false,
@@ -47,7 +39,7 @@ export function LeafletMarker({
       data-testid={testID}
       style={{ translate: `${-anchor.x * 100}% ${-anchor.y * 100}%` }}
     >
-      {image ? <MarkerImage image={image} /> : children}
+      {children}
     </div>
   );
 

@@ -20,10 +20,6 @@ function createEventHandlers(props: PolygonProps | PolylineProps): LeafletEventH
     add: (event) => {
       if (props.testID) event.target.getElement().setAttribute('data-testid', props.testID);
     },
-    click: () => {
-      // Android reports a press only on a tappable shape.
-      if (props.tappable) props.onPress?.();
-    },
   };
 }
 

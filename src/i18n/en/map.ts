@@ -159,7 +159,7 @@ export const map = {
     checked: 'Checked {{date}} against {{source}}',
     updated: 'Updated {{date}}',
     unchecked: 'Model-compiled, unchecked',
-    quakeDescription: 'A magnitude {{magnitude}} {{eventType}} was recorded {{timeAgo}}.',
+    quakeDescription: 'Magnitude {{magnitude}} {{eventType}}, {{timeAgo}}.',
     quakeSource: 'US Geological Survey',
     relatedNews: 'Related news',
     readArticle: 'Read article',

@@ -109,5 +109,10 @@ const styles = StyleSheet.create({
   },
   titles: { flex: 1 },
   content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xl },
-  fade: { height: spacing.xxl, marginTop: -spacing.xxl, pointerEvents: 'none' },
+  fade: {
+    height: spacing.xxl,
+    marginTop: -spacing.xxl,
+    marginHorizontal: spacing.sm,
+    pointerEvents: 'none',
+  },
 });
