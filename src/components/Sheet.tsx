@@ -5,6 +5,7 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
+import { useNavigation } from '@react-navigation/native';
 import { type PropsWithChildren, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
@@ -50,6 +51,7 @@ interface SheetProps extends PropsWithChildren {
 export function Sheet({ title, isOpen, onClose, children }: SheetProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const navigation = useNavigation();
   const topInset = useSafeAreaInsets().top + spacing.xxl;
   const paddingBottom = useSafeBottom();
   const sheetRef = useRef<BottomSheetModal>(null);
@@ -57,6 +59,11 @@ export function Sheet({ title, isOpen, onClose, children }: SheetProps) {
   const isPresented = useRef(false);
 
   useBackButton(isOpen, onClose);
+
+  // The sheet is drawn above the navigator, so it would cover a screen that an alert or a link opens.
+  useEffect(() => {
+    if (isOpen) return navigation.addListener('blur', onClose);
+  }, [isOpen, navigation, onClose]);
 
   useEffect(() => {
     if (isOpen) {

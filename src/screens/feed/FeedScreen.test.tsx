@@ -1,8 +1,11 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { ALERT_CONTENT } from '@dev/testing/alertFixtures';
 import { createTestApp } from '@dev/testing/createTestApp';
 import { ErrorResponse } from '@dev/testing/FakeServer';
 import { buildNewsItem, buildNewsItems, buildNewsPage } from '@dev/testing/newsFixtures';
+
+import { FilterSheet } from './FilterSheet';
 
 async function launchFeed(responder) {
   const app = createTestApp();
@@ -133,6 +136,16 @@ describe('filters', () => {
     fireEvent.press(await screen.findByRole('checkbox', { name: /^High/ }));
 
     await waitFor(() => expect(getListedTitles()).toEqual(['Blockade off Taiwan']));
+  });
+
+  test('the sheet closes when a tapped alert opens an article', async () => {
+    const app = await launchFeed(buildNewsPage([]));
+    fireEvent.press(screen.getByLabelText('Filters'));
+    await screen.findByText('Threat level');
+
+    await act(async () => app.notifications.emitTap(ALERT_CONTENT));
+
+    expect(screen.UNSAFE_getByType(FilterSheet).props.isOpen).toBe(false);
   });
 
   test('a search lists what the server found', async () => {
