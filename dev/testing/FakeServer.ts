@@ -9,7 +9,7 @@ export class ErrorResponse {
   ) {}
 }
 
-export interface FakeRequest {
+interface FakeRequest {
   route: string;
   params: InternalAxiosRequestConfig['params'];
   headers: InternalAxiosRequestConfig['headers'];

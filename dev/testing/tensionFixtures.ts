@@ -7,7 +7,7 @@ function getDate(index: number, count: number): string {
   return new Date(Date.UTC(2027, 0, 10 - count + index)).toISOString().slice(0, 10);
 }
 
-export function buildHistory(scores: (number | null)[]): TensionPair['history'] {
+function buildHistory(scores: (number | null)[]): TensionPair['history'] {
   return scores.map((score, index) => ({ date: getDate(index, scores.length), score }));
 }
 

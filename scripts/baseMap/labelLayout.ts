@@ -45,10 +45,10 @@ function listTextBoxes(label: Label, anchor: Point, zoom: number): Box[] {
   const width = Math.max(...lines.map((line) => measuringContext.measureText(line).width));
   const height = lines.length * lineHeight;
 
-  const sideways = width / 2 + DOT_TO_TEXT_DISTANCE;
-  const vertical = (height + DOT_TO_TEXT_DISTANCE) / 2;
+  const distanceX = width / 2 + DOT_TO_TEXT_DISTANCE;
+  const distanceY = (height + DOT_TO_TEXT_DISTANCE) / 2;
   // prettier-ignore
-  const dotOffsets = [[sideways, 0], [-sideways, 0], [0, -vertical], [0, vertical]] as const;
+  const dotOffsets = [[distanceX, 0], [-distanceX, 0], [0, -distanceY], [0, distanceY]] as const;
 
   return (isSettlement(label) ? dotOffsets : AREA_LABEL_OFFSETS)
     .map(([offsetX, offsetY]) => ({ x: anchor.x + offsetX, y: anchor.y + offsetY, width, height }))

@@ -3,7 +3,7 @@ import { GlobalFonts, type SKRSContext2D } from '@napi-rs/canvas';
 import type { LonLat } from './geography';
 import type { TileColors } from './tileColors';
 
-export type LabelKind = 'country' | 'ocean' | 'sea' | 'capital' | 'city';
+type LabelKind = 'country' | 'ocean' | 'sea' | 'capital' | 'city';
 
 export interface Label {
   kind: LabelKind;

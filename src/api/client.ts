@@ -4,8 +4,8 @@ const REQUEST_TIMEOUT_MS = 15_000;
 
 export type ApiClient = AxiosInstance;
 
-/** `code` is the server's error code, or `unreachable` when no answer came from our server. */
-export class ApiError extends Error {
+/** `code` is the server's error code, or `unreachable` when no response came from our server. */
+class ApiError extends Error {
   constructor(
     readonly code: string,
     message: string,

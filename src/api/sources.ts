@@ -2,7 +2,7 @@ import type { ApiClient } from './client';
 import type { Schemas } from './types';
 
 export type Source = Schemas['Source'];
-export type Credit = Schemas['Credit'];
+type Credit = Schemas['Credit'];
 
 export async function fetchSources(api: ApiClient): Promise<Source[]> {
   return (await api.get<Schemas['SourceList']>('/sources')).data.items;

@@ -1,6 +1,6 @@
 import { Modal, ScrollView, View } from 'react-native';
 
-import { answerDialog, useDialogStore } from '@/stores/dialogStore';
+import { resolveDialog, useDialogStore } from '@/stores/dialogStore';
 import { createStyleHook, radii, spacing } from '@/theme';
 
 import { Button } from './Button';
@@ -21,7 +21,7 @@ export function DialogHost() {
       statusBarTranslucent
       navigationBarTranslucent
       animationType="fade"
-      onRequestClose={() => answerDialog(false)}
+      onRequestClose={() => resolveDialog(false)}
     >
       <ScrollView style={styles.backdrop} contentContainerStyle={styles.content} bounces={false}>
         <Card style={styles.dialog}>
@@ -35,13 +35,13 @@ export function DialogHost() {
             <Button
               label={options.confirmLabel}
               variant={options.isDestructive ? 'destructive' : 'primary'}
-              onPress={() => answerDialog(true)}
+              onPress={() => resolveDialog(true)}
             />
             {options.cancelLabel ? (
               <Button
                 label={options.cancelLabel}
                 variant="secondary"
-                onPress={() => answerDialog(false)}
+                onPress={() => resolveDialog(false)}
               />
             ) : null}
           </View>

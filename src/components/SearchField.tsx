@@ -12,7 +12,7 @@ import {
 } from '@/theme';
 
 import { Icon } from './Icon';
-import { Touchable } from './Touchable';
+import { InlineIconButton } from './InlineIconButton';
 
 const MAX_QUERY_LENGTH = 200;
 
@@ -49,13 +49,11 @@ export function SearchField(props: SearchFieldProps) {
         {...props}
       />
       {props.value !== '' && (
-        <Touchable
+        <InlineIconButton
+          icon="close-circle"
           accessibilityLabel={t('common.clearSearch')}
           onPress={() => props.onChangeText('')}
-          style={styles.clearButton}
-        >
-          <Icon name="close-circle" size={18} color="textTertiary" />
-        </Touchable>
+        />
       )}
     </View>
   );
@@ -79,11 +77,5 @@ const useStyles = createStyleHook((colors) => ({
     fontFamily: typography.body.fontFamily,
     fontSize: typography.body.fontSize,
     color: colors.textPrimary,
-  },
-  clearButton: {
-    width: sizes.touchTarget,
-    height: sizes.touchTarget,
-    alignItems: 'center',
-    justifyContent: 'center',
   },
 }));

@@ -6,7 +6,7 @@ import { triggerHaptic } from '@/utils/haptics';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-interface SegmentedControlProps<Value> {
+export interface SegmentedControlProps<Value> {
   segments: { value: Value; label: string }[];
   selectedValue: Value;
   onChange: (value: Value) => void;

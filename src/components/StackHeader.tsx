@@ -11,20 +11,18 @@ import { Text } from './Text';
 interface StackHeaderProps extends PropsWithChildren {
   title?: string;
   subtitle?: string;
-  /** Shows Close in place of Back. */
-  isModal?: boolean;
 }
 
 /** The header of a pushed screen. `children` are its icon buttons. */
-export function StackHeader({ title, subtitle, isModal, children }: StackHeaderProps) {
+export function StackHeader({ title, subtitle, children }: StackHeaderProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
 
   return (
     <View style={styles.header}>
       <IconButton
-        icon={isModal ? 'close' : 'chevron-back'}
-        accessibilityLabel={t(isModal ? 'common.close' : 'common.back')}
+        icon="chevron-back"
+        accessibilityLabel={t('common.back')}
         onPress={navigation.goBack}
       />
       <View style={styles.text}>

@@ -40,11 +40,15 @@ test('draws only the polygons in view: Mauritius and Réunion', () => {
   expect(queryShape('land').props.d.match(/M/g)).toHaveLength(2);
 });
 
-test('draws a marker only when it has a colour', () => {
+test('draws no marker without markerColor', () => {
   renderMap({ countryCode: 'YE' });
-  expect(queryShape('marker')).toBeNull();
 
+  expect(queryShape('marker')).toBeNull();
+});
+
+test('draws a marker with markerColor', () => {
   renderMap({ countryCode: 'YE', markerColor: '#F87171' });
+
   expect(queryShape('marker')).not.toBeNull();
 });
 

@@ -5,7 +5,7 @@ import type { Network } from './network.types';
 import { openWebSocket } from './openWebSocket';
 
 export function createDeviceNetwork(): Network {
-  // NetInfo's reachability probe contacts a third party. Our own requests give the same answer.
+  // NetInfo's reachability probe contacts a third party. Our own requests measure reachability.
   configure({ reachabilityShouldRun: () => false });
 
   return {

@@ -1,7 +1,7 @@
 import type { Entitlement } from '@/api/billing';
 import { useEntitlementStore } from '@/stores/entitlementStore';
 
-/** Null while unknown: before the server's first answer, and after 24 hours without one as Pro. */
+/** Null while unknown: before the server's first response, and after 24 hours without one as Pro. */
 export function useEntitlement(): Entitlement | null {
   return useEntitlementStore((state) => state.entitlement);
 }

@@ -9,10 +9,10 @@ import { PlayerScreen } from '@/screens/broadcast/player/PlayerScreen';
 import { PaywallScreen } from '@/screens/paywall/PaywallScreen';
 import { ReportScreen } from '@/screens/report/ReportScreen';
 import { NoteScreen } from '@/screens/saved/NoteScreen';
-import { DataSourcesScreen } from '@/screens/settings/DataSourcesScreen';
 import { LegalScreen } from '@/screens/settings/LegalScreen';
 import { RatingsScreen } from '@/screens/settings/RatingsScreen';
 import { SettingsScreen } from '@/screens/settings/SettingsScreen';
+import { DataSourcesScreen } from '@/screens/settings/sources/DataSourcesScreen';
 import { PairDetailScreen } from '@/screens/tension/pair/PairDetailScreen';
 import { WatchlistScreen } from '@/screens/watchlist/WatchlistScreen';
 

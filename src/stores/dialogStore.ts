@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-export interface DialogOptions {
+interface DialogOptions {
   title: string;
   message: string;
   confirmLabel: string;
@@ -13,24 +13,24 @@ interface DialogState {
   isVisible: boolean;
   /** Outlives `isVisible`, so that the text stays in the dialog while it fades out. */
   options: DialogOptions | null;
-  resolveAnswer: ((isConfirmed: boolean) => void) | null;
+  resolveResult: ((isConfirmed: boolean) => void) | null;
 }
 
 export const useDialogStore = create<DialogState>(() => ({
   isVisible: false,
   options: null,
-  resolveAnswer: null,
+  resolveResult: null,
 }));
 
-export function answerDialog(isConfirmed: boolean): void {
-  useDialogStore.getState().resolveAnswer?.(isConfirmed);
-  useDialogStore.setState({ isVisible: false, resolveAnswer: null });
+export function resolveDialog(isConfirmed: boolean): void {
+  useDialogStore.getState().resolveResult?.(isConfirmed);
+  useDialogStore.setState({ isVisible: false, resolveResult: null });
 }
 
 /** Resolves to true when the user confirms. A dialog that is still open is cancelled. */
 export function showDialog(options: DialogOptions): Promise<boolean> {
-  answerDialog(false);
-  return new Promise((resolveAnswer) => {
-    useDialogStore.setState({ isVisible: true, options, resolveAnswer });
+  resolveDialog(false);
+  return new Promise((resolveResult) => {
+    useDialogStore.setState({ isVisible: true, options, resolveResult });
   });
 }

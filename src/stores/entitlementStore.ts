@@ -8,7 +8,7 @@ const MAX_LEASE_MS = DAY_MS;
 const CLOCK_TOLERANCE_MS = MINUTE_MS;
 
 interface EntitlementState {
-  /** The server's last answer. Null before the first one and after a Pro lease has ended. */
+  /** The server's last response. Null before the first one and after a Pro lease has ended. */
   entitlement: Entitlement | null;
   /** A duration instead of a deadline, so that setting the clock back cannot extend it. */
   leaseRemainingMs: number;

@@ -2,7 +2,7 @@ import { create } from 'zustand';
 
 import type { Region, Threat } from '@/api/types';
 
-export interface FeedFilter {
+interface FeedFilter {
   region: Region | null;
   /** Empty for every level. */
   threats: Threat[];

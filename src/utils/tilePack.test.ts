@@ -16,7 +16,9 @@ function readText(pack, address) {
 }
 
 test('reads a tile by its zoom, column and row', () => {
-  const pack = createPack(listTileAddresses().map((a) => [a, `${a.z}/${a.x}/${a.y}`]));
+  const pack = createPack(
+    listTileAddresses().map(({ z, x, y }) => [{ z, x, y }, `${z}/${x}/${y}`]),
+  );
 
   const texts = [FIRST, { z: 4, x: 9, y: 5 }, LAST].map((address) => readText(pack, address));
 

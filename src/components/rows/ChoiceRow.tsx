@@ -1,6 +1,6 @@
 import { triggerHaptic } from '@/utils/haptics';
 
-import { Icon } from '../Icon';
+import { SelectionIcon } from '../SelectionIcon';
 import { Touchable } from '../Touchable';
 import { getRowLabel, Row, type RowProps } from './Row';
 
@@ -17,12 +17,6 @@ export function ChoiceRow({ role, isSelected, onPress, isDisabled, ...row }: Cho
     onPress();
   }
 
-  const indicator = isSelected ? (
-    <Icon name="checkmark-circle" size={24} color="link" />
-  ) : (
-    <Icon name="ellipse-outline" size={24} color="textTertiary" />
-  );
-
   return (
     <Touchable
       role={role}
@@ -31,7 +25,7 @@ export function ChoiceRow({ role, isSelected, onPress, isDisabled, ...row }: Cho
       disabled={isDisabled}
       onPress={handlePress}
     >
-      <Row {...row} trailing={indicator} />
+      <Row {...row} trailing={<SelectionIcon isSelected={isSelected} />} />
     </Touchable>
   );
 }

@@ -18,8 +18,8 @@ import { ArticlePlaceholder } from './ArticlePlaceholder';
 import { ArticleText } from './ArticleText';
 import { FollowCountries } from './FollowCountries';
 import { LocationCard } from './LocationCard';
-import { OtherReports } from './OtherReports';
 import { RatingCallout } from './RatingCallout';
+import { StoryItemList } from './StoryItemList';
 import { useStoryItems } from './useStoryItems';
 
 function Article({ item }: { item: NewsItem }) {
@@ -49,7 +49,9 @@ function Article({ item }: { item: NewsItem }) {
             {t('article.stateMedia', { publisher: item.publisher })}
           </Callout>
         )}
-        {otherItems.length > 0 && <OtherReports items={otherItems} firstReportId={firstReportId} />}
+        {otherItems.length > 0 && (
+          <StoryItemList items={otherItems} firstReportId={firstReportId} />
+        )}
         {item.countries.length > 0 && <FollowCountries countryCodes={item.countries} />}
       </ScreenScrollView>
       <ArticleActions item={item} />

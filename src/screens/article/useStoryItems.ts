@@ -5,7 +5,7 @@ import type { NewsItem } from '@/api/types';
 import { useCachedNews } from '@/hooks/useCachedNews';
 import { useServices } from '@/services/appServices';
 
-/** The items of a story, oldest first. Until the server answers, those in the cache. */
+/** The items of a story, oldest first. Until the server responds, those in the cache. */
 export function useStoryItems(storyId: string): { items: NewsItem[]; isComplete: boolean } {
   const { api } = useServices();
   const cachedItems = useCachedNews() ?? [];

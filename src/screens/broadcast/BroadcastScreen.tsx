@@ -1,12 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { STREAM_KINDS, type StreamKind } from '@/api/streams';
 import { Screen } from '@/components/Screen';
 import { SearchHeader } from '@/components/SearchHeader';
-import { SegmentedControl } from '@/components/SegmentedControl';
-import { spacing } from '@/theme';
+import { SegmentBar } from '@/components/SegmentBar';
 import { joinDetails, matchesSearch } from '@/utils/text';
 
 import { BroadcastHeader } from './BroadcastHeader';
@@ -45,9 +43,7 @@ export function BroadcastScreen() {
           onCancel={() => setSearchText(null)}
         />
       )}
-      <View style={styles.segments}>
-        <SegmentedControl segments={segments} selectedValue={kind} onChange={setKind} />
-      </View>
+      <SegmentBar segments={segments} selectedValue={kind} onChange={setKind} />
       <StreamGrid
         key={kind}
         streams={streams}
@@ -64,7 +60,3 @@ export function BroadcastScreen() {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  segments: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.sm },
-});

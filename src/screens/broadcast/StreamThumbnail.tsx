@@ -7,7 +7,7 @@ import { StateMediaBadge } from '@/components/StateMediaBadge';
 import { StaticMap } from '@/components/StaticMap';
 import { createStyleHook, opacities, radii, spacing, useColors } from '@/theme';
 
-import { StatusBadge } from './StatusBadge';
+import { StreamStatusBadge } from './StreamStatusBadge';
 
 export const THUMBNAIL_HEIGHT = 98;
 const PLAY_ICON_DIAMETER = 30;
@@ -40,7 +40,7 @@ export function StreamThumbnail({ stream, localTime, isStatusKnown }: StreamThum
       <View style={[StyleSheet.absoluteFill, styles.overlay]}>
         {isStatusKnown && (
           <View style={styles.statusRow}>
-            <StatusBadge status={stream.status} />
+            <StreamStatusBadge status={stream.status} />
             <View style={styles.playIcon}>
               <Icon name={isLive ? 'play' : 'videocam-off'} size={14} />
             </View>

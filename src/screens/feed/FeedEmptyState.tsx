@@ -8,7 +8,7 @@ import { NewsListSkeleton } from '@/components/news/NewsListSkeleton';
 import { useIsOffline } from '@/stores/connectionStore';
 import { resetFeedFilter } from '@/stores/feedFilterStore';
 
-import { isFilterEmpty } from './useNewsFilter';
+import { isFilterEmpty } from './data/useNewsFilter';
 
 interface FeedEmptyStateProps {
   query: UseQueryResult;

@@ -6,7 +6,7 @@ import { TextButton } from '@/components/TextButton';
 import { useIsOffline } from '@/stores/connectionStore';
 import { spacing, useColors } from '@/theme';
 
-import type { NewsPages } from './useNewsPages';
+import type { NewsPages } from './data/useNewsPages';
 
 function FooterMessage({ message, onRetry }: { message: string; onRetry?: () => void }) {
   const { t } = useTranslation();

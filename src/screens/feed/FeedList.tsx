@@ -10,17 +10,17 @@ import { ScreenList } from '@/components/ScreenList';
 import { usePreferencesStore } from '@/stores/preferencesStore';
 import { markAsSeen } from '@/stores/readingStore';
 
+import { groupByStory } from './data/groupByStory';
+import { useFeedItems } from './data/useFeedItems';
+import { useNewsPages } from './data/useNewsPages';
+import { useStableItems } from './data/useStableItems';
 import { FeedEmptyState } from './FeedEmptyState';
 import { FeedFooter } from './FeedFooter';
-import { groupByStory } from './groupByStory';
 import { LastVisitDivider } from './LastVisitDivider';
 import { NewItemsButton } from './NewItemsButton';
 import { StaleFeedCallout } from './StaleFeedCallout';
-import { useFeedItems } from './useFeedItems';
-import { useNewsPages } from './useNewsPages';
-import { useStableItems } from './useStableItems';
 
-/** Past this scroll offset, new items wait behind a button instead of moving the list. */
+/** Past this scroll offset, new items are withheld so that the list does not move. */
 const FREEZE_OFFSET = 40;
 
 function findDividerIndex(rows: NewsItem[], lastVisitAt: number | null): number | null {

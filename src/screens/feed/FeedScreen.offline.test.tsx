@@ -32,7 +32,7 @@ test('an offline start lists the last 300 items', async () => {
   expect(screen.getByTestId('feed-list').props.data).toHaveLength(300);
 });
 
-test('the cached feed renders before any request is answered', async () => {
+test('the cached feed renders before any response arrives', async () => {
   const app = await createAppWithCache([buildNewsItem({ title: 'Port closed' })]);
   app.server.setResponse('GET /news', () => new Promise(() => {}));
 

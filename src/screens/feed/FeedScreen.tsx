@@ -5,13 +5,13 @@ import { Screen } from '@/components/Screen';
 import { useFeedFilterStore } from '@/stores/feedFilterStore';
 import { countWatchlistEntries, useWatchlistStore } from '@/stores/watchlistStore';
 
+import { useLastVisit } from './data/useLastVisit';
+import { useNewsFilter } from './data/useNewsFilter';
 import { EmptyWatchlist } from './EmptyWatchlist';
 import { FeedChips } from './FeedChips';
 import { FeedHeader } from './FeedHeader';
 import { FeedList } from './FeedList';
 import { FilterSheet } from './FilterSheet';
-import { useLastVisit } from './useLastVisit';
-import { useNewsFilter } from './useNewsFilter';
 
 export function FeedScreen() {
   const filter = useNewsFilter();

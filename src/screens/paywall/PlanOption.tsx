@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/Card';
-import { Icon } from '@/components/Icon';
 import { Row } from '@/components/rows/Row';
+import { SelectionIcon } from '@/components/SelectionIcon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import type { Plan } from '@/services/billing/plans';
@@ -55,13 +55,7 @@ export function PlanOption({
     >
       <Card isPadded={false} style={[styles.option, isSelected && styles.selected]}>
         <Row
-          leading={
-            <Icon
-              name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
-              size={24}
-              color={isSelected ? 'link' : 'textTertiary'}
-            />
-          }
+          leading={<SelectionIcon isSelected={isSelected} />}
           title={name}
           subtitle={details}
           trailing={<Text variant="headline">{plan.displayPrice}</Text>}

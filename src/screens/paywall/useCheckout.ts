@@ -30,7 +30,7 @@ export function useCheckout(): Checkout {
     if (isPending) return variables === 'restore' ? 'restoring' : 'purchasing';
     if (error) return error instanceof StoreTimeoutError ? 'storeTimeout' : 'storeError';
     if (hasUnconfirmedPurchase) return 'unconfirmed';
-    // A resubmission has since got the server's decision.
+    // A resubmission has since received the server's decision.
     if (data === 'unconfirmed') return isPro ? 'purchased' : 'rejected';
     return data ?? 'idle';
   }

@@ -32,7 +32,7 @@ export function useReport(reportId: string): UseQueryResult<SituationReport> {
   });
 }
 
-function findUnseenReport(queryClient: QueryClient, region: Region): SituationReport | undefined {
+function findPendingReport(queryClient: QueryClient, region: Region): SituationReport | undefined {
   return queryClient
     .getQueriesData<SituationReport>({ queryKey: ['reports'] })
     .map(([, report]) => report)
@@ -49,7 +49,7 @@ export function useStartReport(): UseMutationResult<SituationReport, Error, Regi
   const { api, queryClient } = useServices();
   return useMutation({
     mutationFn: async (region) =>
-      findUnseenReport(queryClient, region) ?? createReport(api, region),
+      findPendingReport(queryClient, region) ?? createReport(api, region),
     onSuccess: (report) => queryClient.setQueryData(['reports', report.id], report),
   });
 }

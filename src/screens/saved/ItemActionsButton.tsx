@@ -1,14 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { Icon } from '@/components/Icon';
 import { IconTile } from '@/components/IconTile';
+import { InlineIconButton } from '@/components/InlineIconButton';
 import { LinkRow } from '@/components/rows/LinkRow';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
-import { Touchable } from '@/components/Touchable';
-import { sizes } from '@/theme';
 
 import type { ItemAction } from './useItemActions';
 
@@ -19,13 +17,11 @@ export function ItemActionsButton({ title, actions }: { title: string; actions: 
 
   return (
     <>
-      <Touchable
+      <InlineIconButton
+        icon="ellipsis-horizontal"
         accessibilityLabel={t('saved.moreActions', { title })}
         onPress={() => setIsOpen(true)}
-        style={styles.button}
-      >
-        <Icon name="ellipsis-horizontal" size={18} color="textTertiary" />
-      </Touchable>
+      />
       <Sheet title={t('saved.actionsTitle')} isOpen={isOpen} onClose={() => setIsOpen(false)}>
         <Text color="textSecondary">{title}</Text>
         <View>
@@ -46,12 +42,3 @@ export function ItemActionsButton({ title, actions }: { title: string; actions: 
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  button: {
-    width: sizes.touchTarget,
-    height: sizes.touchTarget,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-});

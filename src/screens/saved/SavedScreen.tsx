@@ -1,22 +1,20 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/Screen';
 import { ScreenList } from '@/components/ScreenList';
 import { SearchHeader } from '@/components/SearchHeader';
-import { SegmentedControl } from '@/components/SegmentedControl';
+import { SegmentBar } from '@/components/SegmentBar';
 import { TabHeader } from '@/components/TabHeader';
 import { SAVED_STATES, type SavedItem, type SavedState } from '@/database/savedItems';
 import { useSavedItems } from '@/hooks/useSavedItems';
-import { spacing } from '@/theme';
 import { joinDetails, matchesSearch } from '@/utils/text';
 
 import { SavedCard } from './SavedCard';
 import { SavedEmptyState } from './SavedEmptyState';
 import { getSearchableText } from './savedItemText';
-import { TransferSheet } from './TransferSheet';
+import { TransferSheet } from './transfer/TransferSheet';
 
 const NO_ITEMS: SavedItem[] = [];
 
@@ -63,9 +61,7 @@ export function SavedScreen() {
           onCancel={() => setSearchText(null)}
         />
       )}
-      <View style={styles.segments}>
-        <SegmentedControl segments={segments} selectedValue={segment} onChange={setSegment} />
-      </View>
+      <SegmentBar segments={segments} selectedValue={segment} onChange={setSegment} />
       <ScreenList
         key={segment}
         data={listItems(segment)}
@@ -81,7 +77,3 @@ export function SavedScreen() {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  segments: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.sm },
-});

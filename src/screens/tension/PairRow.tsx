@@ -27,7 +27,7 @@ export function PairRow({ pair }: { pair: TensionPair }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { width, fontScale } = useWindowDimensions();
-  const trend = describeTrend(pair.trend, t);
+  const trend = describeTrend(pair.trend);
   const color = getScoreColor(pair);
   const scoreText = t('tension.pairs.score', { score: pair.score });
 

@@ -37,8 +37,8 @@ export function TierCard({ tier, pairs }: { tier: AlertTier; pairs: TensionPair[
   const { level } = tier;
   const color = useColors()[TIER_COLORS[level]];
   const label = t(`tension.tier.labels.level${level}`);
-  const change = describeTierChange(tier, useNow(), t);
-  const reason = describeTierReason(tier, pairs, t);
+  const change = describeTierChange(tier, useNow());
+  const reason = describeTierReason(tier, pairs);
 
   return (
     <Card

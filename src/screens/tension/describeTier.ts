@@ -1,9 +1,9 @@
-import type { TFunction } from 'i18next';
+import { t } from 'i18next';
 
 import type { AlertTier, TensionPair } from '@/api/tension';
 import { formatTimeAgo } from '@/utils/time';
 
-export function describeTierChange(tier: AlertTier, now: number, t: TFunction): string {
+export function describeTierChange(tier: AlertTier, now: number): string {
   const { level, previousLevel, changedAt } = tier;
   const timeAgo = formatTimeAgo(changedAt, now);
   if (previousLevel === null) return t('tension.tier.firstSet', { timeAgo });
@@ -13,9 +13,9 @@ export function describeTierChange(tier: AlertTier, now: number, t: TFunction): 
 }
 
 /** `pairs` is ordered by score, highest first. */
-export function describeTierReason(tier: AlertTier, pairs: TensionPair[], t: TFunction): string {
+export function describeTierReason(tier: AlertTier, pairs: TensionPair[]): string {
   const { rule, pairLevel, scoreThreshold, criticalStoryCount } = tier.reason;
-  const leadingPairs = pairs.filter((pair) => pair.score >= scoreThreshold);
+  const pairsAtThreshold = pairs.filter((pair) => pair.score >= scoreThreshold);
 
   return t(`tension.tier.reasons.${rule}`, {
     threshold: scoreThreshold,
@@ -24,7 +24,7 @@ export function describeTierReason(tier: AlertTier, pairs: TensionPair[], t: TFu
     pairLabel: t(`tension.tier.labels.level${pairLevel}`),
     pairName: pairs[0]?.name ?? '',
     score: pairs[0]?.score ?? 0,
-    pairCount: leadingPairs.length,
-    pairNames: leadingPairs.map((pair) => pair.name).join(', '),
+    pairCount: pairsAtThreshold.length,
+    pairNames: pairsAtThreshold.map((pair) => pair.name).join(', '),
   });
 }

@@ -1,4 +1,4 @@
-import type { TFunction } from 'i18next';
+import { t } from 'i18next';
 
 import type { IconName } from '@/components/Icon';
 import type { ColorName } from '@/theme';
@@ -11,7 +11,7 @@ interface TrendDescription {
   fullText: string;
 }
 
-export function describeTrend(trend: number | null, t: TFunction): TrendDescription {
+export function describeTrend(trend: number | null): TrendDescription {
   if (!trend) {
     const text = t(trend === null ? 'tension.trend.unknown' : 'tension.trend.flat');
     return { color: 'low', shortText: text, fullText: text };

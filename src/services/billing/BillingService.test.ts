@@ -59,18 +59,18 @@ test('an account that is already subscribed is not charged again', async () => {
 
 test.each(['getPlans', 'purchase', 'restore'])('%s times out on a slow store', async (method) => {
   store.setScenario('slow');
-  const outcome = billing[method]('yearly').catch((error) => error);
+  const errorPromise = billing[method]('yearly').catch((error) => error);
   await jest.runAllTimersAsync();
-  expect(await outcome).toBeInstanceOf(StoreTimeoutError);
+  expect(await errorPromise).toBeInstanceOf(StoreTimeoutError);
   expect(isPro()).toBe(false);
 });
 
 test('a payment that completes after the timeout grants Pro', async () => {
   const lateResult = await createTestStore().purchaseProduct('app.watchfloor.pro.yearly');
   jest.spyOn(store, 'purchaseProduct').mockReturnValue(resolveAfter(300_000, lateResult));
-  const outcome = billing.purchase('yearly').catch((error) => error);
+  const errorPromise = billing.purchase('yearly').catch((error) => error);
   await jest.runAllTimersAsync();
-  expect(await outcome).toBeInstanceOf(StoreTimeoutError);
+  expect(await errorPromise).toBeInstanceOf(StoreTimeoutError);
   expect(isPro()).toBe(true);
 });
 

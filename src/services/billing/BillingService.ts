@@ -94,7 +94,7 @@ export class BillingService {
     }
   }
 
-  /** Serialises the requests, so that a slow answer from before a purchase cannot undo it. */
+  /** Serialises the requests, so that a slow response from before a purchase cannot undo it. */
   private requestEntitlement(sendRequest: () => Promise<Entitlement>): Promise<Entitlement> {
     const request = this.lastRequest.then(sendRequest, sendRequest).then((entitlement) => {
       setEntitlement(entitlement);

@@ -8,7 +8,7 @@ import { Touchable } from '@/components/Touchable';
 import { useIsAppActive } from '@/hooks/useIsAppActive';
 import { useIsOffline } from '@/stores/connectionStore';
 
-import { StatusBadge } from '../StatusBadge';
+import { StreamStatusBadge } from '../StreamStatusBadge';
 import { CloseButton } from './CloseButton';
 import { Playback } from './Playback';
 import { PlayerBar } from './PlayerBar';
@@ -74,7 +74,7 @@ export function Player(selection: StreamSelection) {
         <PlayerBar edge="top">
           <CloseButton />
           <StreamDetails stream={stream} maxLineCount={isLandscape ? 1 : 2} />
-          {isPlaying && <StatusBadge status="live" />}
+          {isPlaying && <StreamStatusBadge status="live" />}
           {isLandscape && buttons}
         </PlayerBar>
       )}

@@ -34,7 +34,7 @@ export function DayAxis({ points, marginRight }: { points: ChartPoint[]; marginR
       <View style={[styles.axis, { marginRight }]}>
         {labelledPoints.map(({ date }) => (
           <Text key={date} variant="badge" weight="regular" color="textTertiary">
-            {formatChartDay(date, now, t)}
+            {formatChartDay(date, now)}
           </Text>
         ))}
       </View>
@@ -52,7 +52,6 @@ export function DayAxis({ points, marginRight }: { points: ChartPoint[]; marginR
 
 /** The spacers share the free width in proportion to `index`, so the tooltip never overflows. */
 export function ChartTooltip({ points, index }: { points: ChartPoint[]; index: number }) {
-  const { t } = useTranslation();
   const styles = useStyles();
   const now = useNow();
   const point = points[index];
@@ -62,7 +61,7 @@ export function ChartTooltip({ points, index }: { points: ChartPoint[]; index: n
       <View style={{ flexGrow: index }} />
       <View style={styles.tooltip}>
         <Text variant="badge" color="surface" isTabular>
-          {point && describePoint(point, now, t)}
+          {point && describePoint(point, now)}
         </Text>
       </View>
       <View style={{ flexGrow: points.length - 1 - index }} />

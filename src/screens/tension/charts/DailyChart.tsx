@@ -1,5 +1,4 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Line, Path } from 'react-native-svg';
@@ -34,7 +33,6 @@ interface DailyChartProps {
 /** The frame of a chart with one column a day: scales, gaps, day labels, scrubbing and summary. */
 export function DailyChart(props: DailyChartProps) {
   const { title, points, maxValue, height, axisWidth = 0, renderPlot } = props;
-  const { t } = useTranslation();
   const colors = useColors();
   const [width, setWidth] = useState(0);
   const { gesture, selectedIndex } = useScrubGesture(points.length, width);
@@ -48,7 +46,7 @@ export function DailyChart(props: DailyChartProps) {
       <View
         accessible
         role="img"
-        aria-label={joinSentences(title, summarizeChart(points, t))}
+        aria-label={joinSentences(title, summarizeChart(points))}
         onLayout={(event) => setWidth(event.nativeEvent.layout.width - axisWidth)}
       >
         <Svg width="100%" height={height}>

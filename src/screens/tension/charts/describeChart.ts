@@ -1,4 +1,4 @@
-import type { TFunction } from 'i18next';
+import { t } from 'i18next';
 
 import { joinDetails, joinSentences } from '@/utils/text';
 import { formatUtcDate, formatUtcDay } from '@/utils/time';
@@ -13,20 +13,20 @@ export interface ChartPoint {
 }
 
 /** A cached chart can end before today, so its last day is not always "Today". */
-export function formatChartDay(date: string, now: number, t: TFunction): string {
+export function formatChartDay(date: string, now: number): string {
   return formatUtcDate(date) === formatUtcDate(now) ? t('tension.chart.today') : formatUtcDay(date);
 }
 
-export function describePoint(point: ChartPoint, now: number, t: TFunction): string {
+export function describePoint(point: ChartPoint, now: number): string {
   return joinDetails(
-    formatChartDay(point.date, now, t),
+    formatChartDay(point.date, now),
     point.value === null ? t('tension.chart.noData') : String(point.value),
     point.anomaly && t('tension.activity.anomaly'),
   );
 }
 
 /** The text that a screen reader speaks in place of the chart. */
-export function summarizeChart(points: ChartPoint[], t: TFunction): string {
+export function summarizeChart(points: ChartPoint[]): string {
   const values = omitGaps(points.map((point) => point.value));
   const [min, max] = [Math.min(...values), Math.max(...values)];
   const peak = points.findLast((point) => point.value === max);

@@ -16,7 +16,7 @@ export function PairHeader({ pair }: { pair: TensionPair }) {
   const summary = t('tension.pair.shareText', {
     name: pair.name,
     score: pair.score,
-    trend: describeTrend(pair.trend, t).fullText,
+    trend: describeTrend(pair.trend).fullText,
     dateTime: formatUtcDateTime(pair.updatedAt),
   });
 

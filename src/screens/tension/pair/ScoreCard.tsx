@@ -15,7 +15,7 @@ import { getScoreColor } from '../tierLevels';
 
 export function ScoreCard({ pair }: { pair: TensionPair }) {
   const { t } = useTranslation();
-  const trend = describeTrend(pair.trend, t);
+  const trend = describeTrend(pair.trend);
   const color = getScoreColor(pair);
   const label = joinSentences(t('tension.pairs.score', { score: pair.score }), trend.fullText);
 

@@ -3,7 +3,8 @@ import { removeDuplicateItems } from '@/utils/newsItems';
 
 /**
  * Replaces the start of `loadedPages` with `firstPage`, so that an update costs one request however
- * far the reader has scrolled. Without an overlap there may be a gap, and the older items go.
+ * far the reader has scrolled. Without an overlap there may be a gap, so `loadedPages` is
+ * discarded.
  */
 export function mergeFirstPage(firstPage: NewsPage, loadedPages: NewsPage | undefined): NewsPage {
   if (!loadedPages || firstPage.nextCursor === null) return firstPage;

@@ -1,11 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { Screen } from '@/components/Screen';
-import { SegmentedControl } from '@/components/SegmentedControl';
+import { SegmentBar } from '@/components/SegmentBar';
 import { StackHeader } from '@/components/StackHeader';
-import { spacing } from '@/theme';
 
 import { CreditList } from './CreditList';
 import { SourceList } from './SourceList';
@@ -19,18 +17,12 @@ export function DataSourcesScreen() {
   return (
     <Screen>
       <StackHeader title={t('dataSources.title')} />
-      <View style={styles.segments}>
-        <SegmentedControl
-          segments={SEGMENTS.map((value) => ({ value, label: t(`dataSources.segments.${value}`) }))}
-          selectedValue={segment}
-          onChange={setSegment}
-        />
-      </View>
+      <SegmentBar
+        segments={SEGMENTS.map((value) => ({ value, label: t(`dataSources.segments.${value}`) }))}
+        selectedValue={segment}
+        onChange={setSegment}
+      />
       {segment === 'news' ? <SourceList /> : <CreditList />}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  segments: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.sm },
-});

@@ -7,7 +7,7 @@ import { showDialog } from '@/stores/dialogStore';
 
 import { BackupError, MAX_BACKUP_MEGABYTES, readBackup } from './backupFile';
 import { importBackup, type ImportResult } from './importBackup';
-import { getSavedTitle } from './savedItemText';
+import { getSavedTitle } from '../savedItemText';
 
 function showImportResult(result: ImportResult): void {
   const { addedCount, existingCount, mergedNoteCount, skippedNoteItems } = result;

@@ -17,7 +17,7 @@ import { Byline } from './Byline';
 
 const COLLAPSED_ROW_COUNT = 3;
 
-function ReportRow({ item, isFirstReport }: { item: NewsItem; isFirstReport: boolean }) {
+function StoryItemRow({ item, isFirstReport }: { item: NewsItem; isFirstReport: boolean }) {
   const { t } = useTranslation();
   const openArticle = useOpenArticle();
   const label = joinSentences(
@@ -39,12 +39,12 @@ function ReportRow({ item, isFirstReport }: { item: NewsItem; isFirstReport: boo
   );
 }
 
-interface OtherReportsProps {
+interface StoryItemListProps {
   items: NewsItem[];
   firstReportId: string | undefined;
 }
 
-export function OtherReports({ items, firstReportId }: OtherReportsProps) {
+export function StoryItemList({ items, firstReportId }: StoryItemListProps) {
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
   const visibleItems = isExpanded ? items : items.slice(0, COLLAPSED_ROW_COUNT);
@@ -60,7 +60,7 @@ export function OtherReports({ items, firstReportId }: OtherReportsProps) {
     >
       <RowGroup>
         {visibleItems.map((item) => (
-          <ReportRow key={item.id} item={item} isFirstReport={item.id === firstReportId} />
+          <StoryItemRow key={item.id} item={item} isFirstReport={item.id === firstReportId} />
         ))}
       </RowGroup>
     </Section>

@@ -8,7 +8,7 @@ import { joinDetails } from '@/utils/text';
 import { formatUtcDateTime } from '@/utils/time';
 
 import { escapeMarkdown, formatAutolink, formatBlockquote } from './markdown';
-import { getSavedTitle } from './savedItemText';
+import { getSavedTitle } from '../savedItemText';
 
 function formatNewsBlocks(item: NewsItem): string[] {
   const details = joinDetails(

@@ -10,7 +10,7 @@ function matchesWatchlist(item: NewsItem, { country, keyword }: NewsFilter): boo
   );
 }
 
-/** Applies the `/news` filter on the phone, for when the server has not answered. */
+/** Applies the `/news` filter on the phone, for when the server has not responded. */
 export function filterCachedItems(items: NewsItem[], filter: NewsFilter): NewsItem[] {
   return items.filter(
     (item) =>

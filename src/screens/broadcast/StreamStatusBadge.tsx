@@ -6,7 +6,7 @@ import { Text } from '@/components/Text';
 import { createStyleHook, radii } from '@/theme';
 
 /** Opaque, unlike `Badge`, so that it stays readable over a map or video. */
-export function StatusBadge({ status }: { status: StreamStatus }) {
+export function StreamStatusBadge({ status }: { status: StreamStatus }) {
   const { t } = useTranslation();
   const styles = useStyles();
 

@@ -8,20 +8,20 @@ function compareMostSevereFirst(first: NewsItem, second: NewsItem): number {
 
 /** Keeps, in the order of `items`, the most severe and then newest item of each story. */
 export function groupByStory(items: NewsItem[]): NewsItem[] {
-  const leadItems = new Map<string, NewsItem>();
+  const primaryItemByStoryId = new Map<string, NewsItem>();
 
   for (const item of [...items].sort(compareMostSevereFirst)) {
-    const leadItem = leadItems.get(item.storyId) ?? item;
+    const primaryItem = primaryItemByStoryId.get(item.storyId) ?? item;
     // An item that loaded later carries the story's newer source count.
-    const hasNewerCount = item.sourceCount > leadItem.sourceCount;
-    leadItems.set(
+    const hasNewerCount = item.sourceCount > primaryItem.sourceCount;
+    primaryItemByStoryId.set(
       item.storyId,
-      hasNewerCount ? { ...leadItem, sourceCount: item.sourceCount } : leadItem,
+      hasNewerCount ? { ...primaryItem, sourceCount: item.sourceCount } : primaryItem,
     );
   }
 
   return items.flatMap((item) => {
-    const leadItem = leadItems.get(item.storyId);
-    return leadItem?.id === item.id ? [leadItem] : [];
+    const primaryItem = primaryItemByStoryId.get(item.storyId);
+    return primaryItem?.id === item.id ? [primaryItem] : [];
   });
 }
