@@ -48,7 +48,7 @@ export function IframeWebView({
         title={accessibilityLabel}
         src={uri}
         srcDoc={html}
-        sandbox="allow-scripts allow-same-origin"
+        sandbox={uri && 'allow-scripts allow-same-origin'}
         allow="autoplay"
         onLoad={onLoad}
         style={{ flex: 1, border: 0 }}

@@ -22,7 +22,7 @@ export function EmptyState({ icon, iconColor = 'link', title, message, action }:
   const ringStyle = {
     padding: isShortWindow ? spacing.xs : spacing.lg,
     borderRadius: radii.pill,
-    backgroundColor: applyOpacity(colors[iconColor], 0.045),
+    backgroundColor: applyOpacity(colors[iconColor === 'link' ? 'highlight' : iconColor], 0.045),
   };
 
   return (

@@ -12,6 +12,7 @@ export function ScreenList<Item>(props: FlatListProps<Item> & { ref?: Ref<FlatLi
   const contentStyle = useScrollContentStyle();
   return (
     <FlatList
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={contentStyle}
       ItemSeparatorComponent={ItemSeparator}

@@ -8,6 +8,7 @@ export function ScreenScrollView({ contentContainerStyle, ...props }: ScrollView
   const contentStyle = useScrollContentStyle();
   return (
     <ScrollView
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[contentStyle, { gap: spacing.md }, contentContainerStyle]}
       {...props}

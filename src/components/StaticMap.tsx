@@ -51,7 +51,7 @@ const Outlines = memo(function Outlines({
         <Path
           testID="static-map-highlight"
           d={highlightedPath}
-          fill={applyOpacity(colors.link, HIGHLIGHT_OPACITY)}
+          fill={applyOpacity(colors.highlight, HIGHLIGHT_OPACITY)}
           stroke={colors.link}
           strokeWidth={HIGHLIGHT_BORDER_WIDTH * unitsPerPoint}
           strokeLinejoin="round"

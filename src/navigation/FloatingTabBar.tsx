@@ -55,6 +55,8 @@ function TabButton({ name, isSelected, onPress }: TabButtonProps) {
         weight="medium"
         color={color}
         maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+        isCentered
+        style={styles.label}
       >
         {label}
       </Text>
@@ -111,11 +113,11 @@ const useStyles = createStyleHook((colors) => ({
   },
   tab: {
     flexGrow: 1,
-    minWidth: sizes.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 1,
     borderRadius: radii.pill,
   },
+  label: { minWidth: sizes.touchTarget },
   selectedTab: { backgroundColor: colors.linkTint },
 }));

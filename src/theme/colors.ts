@@ -15,6 +15,7 @@ const dark = {
 
   link: '#60A5FA',
   linkTint: '#182745',
+  highlight: '#60A5FA',
   buttonPrimary: '#2563EB',
   buttonDestructive: '#DC2626',
   onButton: '#FFFFFF',
@@ -51,6 +52,7 @@ const light: Palette = {
 
   link: '#1F4E79',
   linkTint: '#E3EAF6',
+  highlight: '#1D6FF2',
   buttonPrimary: '#1F4E79',
   buttonDestructive: '#B02E2E',
   onButton: '#FFFFFF',

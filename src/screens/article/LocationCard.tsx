@@ -32,9 +32,10 @@ export function LocationCard({ item, location }: LocationCardProps) {
   const colors = useColors();
   const navigation = useNavigation();
   const countryName = location.country && getCountryName(location.country);
+  const isCountryLevel = location.precision === 'country';
   const description = joinDetails(
     location.name,
-    location.precision === 'country' ? t('article.countryLevel') : countryName,
+    isCountryLevel ? t('article.countryLevel') : countryName,
   );
 
   function showOnMap(): void {
@@ -50,7 +51,7 @@ export function LocationCard({ item, location }: LocationCardProps) {
         <StaticMap
           height={MAP_HEIGHT}
           center={location}
-          longitudeSpan={MAP_LONGITUDE_SPAN}
+          longitudeSpan={isCountryLevel ? undefined : MAP_LONGITUDE_SPAN}
           countryCode={location.country ?? undefined}
           markerColor={colors[item.threat]}
         />
