@@ -18,6 +18,8 @@ class DeliveryStatus(StrEnum):
 
 class PushTokenRecord(Base):
     __tablename__ = "push_tokens"
+    # Stored in install_id order, like alert_preferences, so a fan-out reads both sequentially.
+    __table_args__ = ({"sqlite_with_rowid": False},)
 
     install_id: Mapped[str] = mapped_column(primary_key=True)
     provider: Mapped[PushProvider]
@@ -31,6 +33,7 @@ class PreferencesRecord(Base):
     """The preferences of an install that has alerts enabled. Other installs have no row."""
 
     __tablename__ = "alert_preferences"
+    __table_args__ = ({"sqlite_with_rowid": False},)
 
     install_id: Mapped[str] = mapped_column(primary_key=True)
     threshold: Mapped[AlertThreshold]

@@ -43,6 +43,8 @@ def select_recipients(
             _build_quiet_hours_condition(session, item, now=now),
             ~_build_duplicate_condition(session, item),
         )
+        # In key order, the outbox rows are appended instead of written to random pages.
+        .order_by(PreferencesRecord.install_id)
     )
     if item.threat is Threat.CRITICAL:
         return statement

@@ -21,6 +21,7 @@ def upgrade() -> None:
         sa.Column("quiet_duration_minutes", sa.Integer(), nullable=True),
         sa.Column("quiet_allows_critical", sa.Boolean(), nullable=True),
         sa.PrimaryKeyConstraint("install_id", name=op.f("pk_alert_preferences")),
+        sqlite_with_rowid=False,
     )
     with op.batch_alter_table("alert_preferences", schema=None) as batch_op:
         batch_op.create_index(
@@ -43,6 +44,7 @@ def upgrade() -> None:
         sa.Column("is_disabled", sa.Boolean(), nullable=False),
         sa.PrimaryKeyConstraint("install_id", name=op.f("pk_push_tokens")),
         sa.UniqueConstraint("token", name=op.f("uq_push_tokens_token")),
+        sqlite_with_rowid=False,
     )
     op.create_table(
         "alert_watchlist_entries",
