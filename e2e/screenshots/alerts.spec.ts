@@ -3,7 +3,6 @@ import { captureScreen, getButton, getVisibleText, setScenario } from '../suppor
 import { completePurchase } from '../support/billing';
 import { expect, test } from '../support/fixtures';
 import { getNewsCards, publishItem } from '../support/news';
-import { API_URL } from '../support/ports';
 
 test('alerts', async ({ page }) => {
   await page.goto('/alerts');
@@ -42,7 +41,7 @@ test('alerts', async ({ page }) => {
 });
 
 test('alerts-history', async ({ page }) => {
-  const historyUrl = `${API_URL}/alerts/history`;
+  const historyUrl = '**/alerts/history';
   let failRequest = async () => {};
   await page.route(historyUrl, (route) => {
     failRequest = () => route.fulfill({ status: 500, json: { code: 'internal_error' } });
