@@ -9,7 +9,7 @@ from pydantic import HttpUrl
 from sqlalchemy import delete, update
 
 from dev.config import DevConfig, create_dev_context
-from dev.sample_data.items import build_sample_items
+from dev.sample_data.news import build_sample_items
 from dev.sample_data.quakes import build_sample_quakes
 from dev.sample_data.sources import SAMPLE_SOURCES
 from dev.upstream.rss import render_feed

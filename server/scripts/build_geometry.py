@@ -41,13 +41,18 @@ def build_cable_routes(admin1_path: Admin1Path) -> None:
     catalog = load_catalog()
     grid = SeaGrid(chain.from_iterable(load_provinces(admin1_path).values()))
     routes = {
-        key: draw_cable(entry, landings=catalog.landings, grid=grid, lane=compute_lane(index))
+        key: draw_cable(
+            entry,
+            landings=catalog.landings,
+            grid=grid,
+            lateral_offset=compute_lateral_offset(index),
+        )
         for index, (key, entry) in enumerate(catalog.cable.entries.items())
     }
     write_geometries(Layer.CABLE, routes)
 
 
-def compute_lane(index: int) -> float:
+def compute_lateral_offset(index: int) -> float:
     """Spread consecutive entries, which tend to share a corridor, evenly between -1 and 1."""
     return 2 * (index * GOLDEN_RATIO % 1) - 1
 

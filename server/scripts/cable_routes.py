@@ -15,9 +15,9 @@ SMOOTHING_ROUND_COUNT = 35
 SMOOTHING_STEP_COUNT = 20
 # A branch joins the cable at the first vertex that it passes within this distance.
 JUNCTION_DEGREES = 0.4
-# The share of a vertex's clearance by which the outermost lane is shifted.
-LANE_WIDTH = 0.55
-LANE_SMOOTHING_STEP_COUNT = 15
+# The share of a vertex's clearance by which a lateral_offset of 1 shifts it.
+MAX_OFFSET_RATIO = 0.55
+OFFSET_SMOOTHING_STEP_COUNT = 15
 # The poleward bow of a chord in degrees, for each squared degree of longitude that it spans.
 ARC_CURVATURE = 0.001
 ARC_CANDIDATE_COUNT = 20
@@ -26,18 +26,18 @@ TOLERANCE_DEGREES = 0.015
 
 
 def draw_cable(
-    entry: CableEntry, *, landings: Mapping[str, LandingEntry], grid: SeaGrid, lane: float
+    entry: CableEntry, *, landings: Mapping[str, LandingEntry], grid: SeaGrid, lateral_offset: float
 ) -> MultiLineString:
-    """lane, from -1 to 1, shifts the trunks sideways so that parallel cables do not overlap."""
+    """lateral_offset, from -1 to 1, shifts the trunks so that parallel cables do not overlap."""
     lines = []
     branch_keys: list[str] = []
-    for stops in entry.trunks:
+    for nodes in entry.trunks:
         positions = np.array(
-            [landings[stop].coordinates if isinstance(stop, str) else stop for stop in stops]
+            [landings[node].coordinates if isinstance(node, str) else node for node in nodes]
         )
-        lines.append(_shift_to_lane(_draw_line(positions, grid), grid, lane))
+        lines.append(_offset_line(_draw_line(positions, grid), grid, lateral_offset))
         # Smoothing pulls the trunk offshore, so each intermediate landing needs a branch too.
-        branch_keys += [stop for stop in stops[1:-1] if isinstance(stop, str)]
+        branch_keys += [node for node in nodes[1:-1] if isinstance(node, str)]
     for key in [*branch_keys, *entry.branches]:
         landing = np.array(landings[key].coordinates)
         lines.append(_draw_branch(landing, np.vstack(lines), grid))
@@ -49,14 +49,14 @@ def draw_cable(
     )
 
 
-def _draw_line(stops: Coordinates, grid: SeaGrid) -> Coordinates:
-    stops = np.column_stack([np.unwrap(stops[:, 0], period=360), stops[:, 1]])
-    legs = [_straighten(grid.find_path(start, end), grid) for start, end in pairwise(stops)]
-    return _smooth(np.vstack(legs), grid)
+def _draw_line(nodes: Coordinates, grid: SeaGrid) -> Coordinates:
+    nodes = np.column_stack([np.unwrap(nodes[:, 0], period=360), nodes[:, 1]])
+    legs = [_straighten_path(grid.find_path(start, end), grid) for start, end in pairwise(nodes)]
+    return _smooth_line(np.vstack(legs), grid)
 
 
 def _draw_branch(landing: Coordinates, vertices: Coordinates, grid: SeaGrid) -> Coordinates:
-    """Head for the nearest of the cable's vertices, and stop at the first one on the way."""
+    """Route towards the nearest of vertices, ending at the first within JUNCTION_DEGREES."""
     offsets = (vertices - landing + 180) % 360 - 180
     vertices = landing + offsets
     path = grid.find_path(landing, vertices[np.linalg.norm(offsets, axis=1).argmin()])
@@ -65,8 +65,8 @@ def _draw_branch(landing: Coordinates, vertices: Coordinates, grid: SeaGrid) -> 
     return _draw_line(np.array([landing, vertices[distances[contact_index].argmin()]]), grid)
 
 
-def _straighten(path: Coordinates, grid: SeaGrid) -> Coordinates:
-    """Replace the grid's staircase with the longest arcs that keep as clear of land as it does."""
+def _straighten_path(path: Coordinates, grid: SeaGrid) -> Coordinates:
+    """Replace sections of path with the longest arcs whose cost is within ARC_COST_TOLERANCE."""
     if len(path) <= 2:
         return path
     indexes = np.unique(np.linspace(0, len(path) - 1, ARC_CANDIDATE_COUNT, dtype=int))
@@ -75,7 +75,7 @@ def _straighten(path: Coordinates, grid: SeaGrid) -> Coordinates:
         arc = _draw_arc(section[0], section[-1], vertex_count=len(section))
         if _sum_costs(arc, grid) <= _sum_costs(section, grid) + ARC_COST_TOLERANCE:
             head, tail = path[: start + 1], path[end:]
-            return np.vstack([_straighten(head, grid), arc, _straighten(tail, grid)])
+            return np.vstack([_straighten_path(head, grid), arc, _straighten_path(tail, grid)])
     return path
 
 
@@ -91,14 +91,14 @@ def _sum_costs(line: Coordinates, grid: SeaGrid) -> float:
     return float(np.take(CELL_COSTS, grid.get_clearances(line)).sum())
 
 
-def _smooth(line: Coordinates, grid: SeaGrid) -> Coordinates:
+def _smooth_line(line: Coordinates, grid: SeaGrid) -> Coordinates:
     """Apply Laplacian smoothing with fixed ends, while nearby coasts repel each vertex."""
     for _ in range(SMOOTHING_ROUND_COUNT):
-        line = _resample(line)
+        line = _resample_line(line)
         for _ in range(SMOOTHING_STEP_COUNT):
             line[1:-1] += grid.get_repulsions(line[1:-1])
             line = _average_neighbours(line)
-    return _resample(line)
+    return _resample_line(line)
 
 
 def _average_neighbours(values: Coordinates) -> Coordinates:
@@ -107,18 +107,18 @@ def _average_neighbours(values: Coordinates) -> Coordinates:
     return averaged
 
 
-def _resample(line: Coordinates) -> Coordinates:
+def _resample_line(line: Coordinates) -> Coordinates:
     distances = np.concatenate([[0], np.linalg.norm(np.diff(line, axis=0), axis=1).cumsum()])
     samples = np.linspace(0, distances[-1], int(distances[-1] / CELL_DEGREES) + 2)
     return np.column_stack([np.interp(samples, distances, axis) for axis in line.T])
 
 
-def _shift_to_lane(line: Coordinates, grid: SeaGrid, lane: float) -> Coordinates:
+def _offset_line(line: Coordinates, grid: SeaGrid, lateral_offset: float) -> Coordinates:
     tangents = np.gradient(line, axis=0)
     normals = tangents[:, ::-1] * [-1, 1] / np.linalg.norm(tangents, axis=1, keepdims=True)
-    widths = LANE_WIDTH * CELL_DEGREES * np.maximum(grid.get_clearances(line) - 1, 0)
-    offsets = lane * widths[:, np.newaxis] * normals
+    widths = MAX_OFFSET_RATIO * CELL_DEGREES * np.maximum(grid.get_clearances(line) - 1, 0)
+    offsets = lateral_offset * widths[:, np.newaxis] * normals
     offsets[[0, -1]] = 0
-    for _ in range(LANE_SMOOTHING_STEP_COUNT):
+    for _ in range(OFFSET_SMOOTHING_STEP_COUNT):
         offsets = _average_neighbours(offsets)
     return _average_neighbours(line + offsets)

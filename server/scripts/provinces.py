@@ -44,8 +44,8 @@ def dissolve_zone(entry: ConflictEntry, provinces: Provinces) -> MultiPolygon:
         for name in names
         for geometry in provinces[country, name]
     ]
-    grown = shapely.union_all(shapely.buffer(members, CLOSING_DEGREES))
-    dissolved = _drop_outlying_islands(grown.buffer(-CLOSING_DEGREES), members)
+    buffered = shapely.union_all(shapely.buffer(members, CLOSING_DEGREES))
+    dissolved = _drop_outlying_islands(buffered.buffer(-CLOSING_DEGREES), members)
     tolerance = min(MAX_TOLERANCE_DEGREES, RELATIVE_TOLERANCE * dissolved.area**0.5)
     simplified = _drop_small_rings(dissolved).simplify(tolerance)
     snapped = shapely.set_precision(simplified, 10**-COORDINATE_DECIMALS)

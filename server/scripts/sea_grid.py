@@ -41,25 +41,27 @@ Cell = tuple[int, int]
 class SeaGrid:
     def __init__(self, land: Iterable[BaseGeometry]) -> None:
         corridors = [shapely.LineString(line).buffer(CELL_DEGREES) for line in PASSAGES.values()]
-        self._clearances = _compute_clearances(~_rasterize(land) | _rasterize(corridors))
+        self._clearances = _compute_clearances(
+            ~_rasterize_geometries(land) | _rasterize_geometries(corridors)
+        )
         potential = np.maximum(REPULSION_RANGE - self._clearances, 0) ** 2
         self._repulsions = -REPULSION_DEGREES * np.stack(np.gradient(potential), axis=-1)
 
     def get_repulsions(self, positions: Coordinates) -> Coordinates:
         """Return a displacement away from nearby land for each position."""
-        columns, rows = _to_cells(positions).T
+        columns, rows = _convert_to_cells(positions).T
         repulsions: Coordinates = self._repulsions[columns % COLUMN_COUNT, rows]
         return repulsions
 
     def get_clearances(self, positions: Coordinates) -> NDArray[np.int64]:
         """Return each position's distance from land in cells: 0 on land, MAX_CLEARANCE at most."""
-        columns, rows = _to_cells(positions).T
+        columns, rows = _convert_to_cells(positions).T
         clearances: NDArray[np.int64] = self._clearances[columns % COLUMN_COUNT, rows]
         return clearances
 
     def find_path(self, start: Coordinates, end: Coordinates) -> Coordinates:
         """Search with A* for a short path that keeps off the coast."""
-        start_cell, end_cell = map(tuple, _to_cells(np.array([start, end])).tolist())
+        start_cell, end_cell = map(tuple, _convert_to_cells(np.array([start, end])).tolist())
         x_scale = math.cos(math.radians((start[1] + end[1]) / 2))
         costs: dict[Cell, float] = {start_cell: 0}
         parents: dict[Cell, Cell] = {}
@@ -81,27 +83,27 @@ class SeaGrid:
         cells = [end_cell]
         while cells[-1] != start_cell:
             cells.append(parents[cells[-1]])
-        return np.vstack([start, _to_positions(np.array(cells[::-1]))[1:-1], end])
+        return np.vstack([start, _convert_to_positions(np.array(cells[::-1]))[1:-1], end])
 
 
-def _to_cells(positions: Coordinates) -> NDArray[np.int64]:
+def _convert_to_cells(positions: Coordinates) -> NDArray[np.int64]:
     cells: NDArray[np.int64] = np.floor((positions + np.array([180, 90])) / CELL_DEGREES).astype(
         np.int64
     )
     return cells
 
 
-def _to_positions(cells: NDArray[np.int64]) -> Coordinates:
+def _convert_to_positions(cells: NDArray[np.int64]) -> Coordinates:
     positions: Coordinates = (cells + 0.5) * CELL_DEGREES - np.array([180, 90])
     return positions
 
 
-def _rasterize(geometries: Iterable[BaseGeometry]) -> NDArray[np.bool_]:
+def _rasterize_geometries(geometries: Iterable[BaseGeometry]) -> NDArray[np.bool_]:
     mask = np.zeros((COLUMN_COUNT, ROW_COUNT), dtype=np.bool_)
     for polygon in shapely.get_parts(list(geometries)):
-        (west, south), (east, north) = _to_cells(np.reshape(polygon.bounds, (2, 2)))
+        (west, south), (east, north) = _convert_to_cells(np.reshape(polygon.bounds, (2, 2)))
         cells = np.mgrid[west : east + 1, south : north + 1].reshape(2, -1).T
-        columns, rows = cells[shapely.contains_xy(polygon, _to_positions(cells))].T
+        columns, rows = cells[shapely.contains_xy(polygon, _convert_to_positions(cells))].T
         mask[columns, rows] = True
     return mask
 

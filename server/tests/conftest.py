@@ -6,6 +6,7 @@ To change a setting or a dependency, override its fixture in a test module or a 
 from contextlib import closing
 from dataclasses import replace
 
+import hypothesis
 import pytest
 from fastapi.testclient import TestClient
 
@@ -16,6 +17,18 @@ from watchfloor.dependencies import create_dependencies
 from watchfloor.settings import Settings
 
 pytest_plugins = ["tests.support.billing", "tests.support.databases", "tests.support.factories"]
+
+hypothesis.settings.register_profile("seeded", database=None, deadline=None, derandomize=True)
+hypothesis.settings.load_profile("seeded")
+
+
+@pytest.fixture(autouse=True, scope="session")
+def unset_setting_variables():
+    """A developer's APNS_KEY_PATH or OPERATOR_EMAIL would make tests contact real services."""
+    with pytest.MonkeyPatch.context() as monkeypatch:
+        for name in Settings.model_fields:
+            monkeypatch.delenv(name.upper(), raising=False)
+        yield
 
 
 @pytest.fixture

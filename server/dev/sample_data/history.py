@@ -5,10 +5,14 @@ from datetime import datetime, timedelta
 from random import Random
 from typing import Any
 
-from dev.sample_data.item import SampleItem, Vocabulary, build_slug, load_data_file, render_template
+from dev.sample_data.item import SampleItem
+from dev.sample_data.templates import Vocabulary, build_slug, load_data_file, render_template
+from watchfloor.enums import Threat
+from watchfloor.tension.activity import ANOMALY_WINDOW_DAYS
+from watchfloor.tension.days import CHART_DAYS
+from watchfloor.tension.scoring import PAIR_WEIGHTS
 
 HISTORY_DAYS = 100
-THREAT_POINTS = {"critical": 10, "high": 5, "medium": 2}
 MAX_TITLE_ATTEMPTS = 200
 
 # Age in UTC days -> item count. Each of these days is an anomaly in the activity index.
@@ -67,18 +71,18 @@ def generate_pair_items(profile: dict[str, Any], now: datetime) -> Iterator[Samp
     weekly_points = profile["weekly_points"]
     day_count = min(HISTORY_DAYS, 7 * len(weekly_points))
     point_balance = 0.0
-    threat = "medium"
+    threat = Threat.MEDIUM
     for age_days in range(profile.get("min_age_days", 1), day_count):
         point_balance += weekly_points[age_days // 7] / 7
-        while point_balance >= THREAT_POINTS[threat] / 2:
-            point_balance -= THREAT_POINTS[threat]
+        while point_balance >= PAIR_WEIGHTS[threat] / 2:
+            point_balance -= PAIR_WEIGHTS[threat]
             yield generator.generate_item(
                 templates=templates[threat],
                 vocabulary=vocabulary,
                 source_id=profile["source_id"],
                 published_at=now - timedelta(days=age_days, minutes=random.randint(1, 1439)),
             )
-            threat = random.choice(list(templates))
+            threat = Threat(random.choice(list(templates)))
 
 
 def generate_activity_items(now: datetime) -> Iterator[SampleItem]:
@@ -87,11 +91,13 @@ def generate_activity_items(now: datetime) -> Iterator[SampleItem]:
     random = generator.random
     start_of_today = now.replace(hour=0, minute=0, second=0, microsecond=0)
     for age_days in range(1, HISTORY_DAYS):
-        for _ in range(ACTIVITY_SPIKES.get(age_days, random.randint(2, 5 if age_days < 60 else 2))):
+        # Older days affect no chart, so fewer items there shorten the seeding.
+        max_item_count = 5 if age_days < CHART_DAYS + ANOMALY_WINDOW_DAYS else 2
+        start_of_day = start_of_today - timedelta(days=age_days)
+        for _ in range(ACTIVITY_SPIKES.get(age_days, random.randint(2, max_item_count))):
             yield generator.generate_item(
                 templates=load_data_file("templates")["activity"],
                 vocabulary={},
                 source_id="defence",
-                published_at=start_of_today
-                + timedelta(days=-age_days, minutes=random.randint(0, 1439)),
+                published_at=start_of_day + timedelta(minutes=random.randint(0, 1439)),
             )

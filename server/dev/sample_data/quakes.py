@@ -5,10 +5,10 @@ from math import cos, radians, sin
 from random import Random
 from typing import Any
 
-from dev.sample_data.item import load_data_file
+from dev.sample_data.templates import load_data_file
+from watchfloor.features.geometry import KM_PER_DEGREE
 
 COMPASS_POINTS = ("N", "NE", "E", "SE", "S", "SW", "W", "NW")
-KILOMETRES_PER_DEGREE = 111.2
 MAX_AGE_MINUTES = 6 * 24 * 60
 MAX_MAGNITUDE = 6.8
 
@@ -34,7 +34,7 @@ def build_event(index: int, zone: dict[str, Any], now: datetime, random: Random)
     compass_index = random.randrange(len(COMPASS_POINTS))
     bearing = radians(45 * compass_index + random.uniform(-20, 20))
     distance_km = random.randint(8, zone.get("radius_km", 140))
-    distance_degrees = distance_km / KILOMETRES_PER_DEGREE
+    distance_degrees = distance_km / KM_PER_DEGREE
     longitude, latitude = zone["coordinates"]
     longitude += distance_degrees * sin(bearing) / cos(radians(latitude))
     latitude += distance_degrees * cos(bearing)

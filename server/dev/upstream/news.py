@@ -15,7 +15,8 @@ from fastapi.responses import HTMLResponse
 from pydantic import BaseModel, Field
 
 from dev.config import DevConfig
-from dev.sample_data.items import SampleItem, build_ticker_item
+from dev.sample_data.item import SampleItem
+from dev.sample_data.news import build_ticker_item
 from dev.sample_data.sources import SAMPLE_SOURCES, SampleSource
 from dev.upstream.publisher import SamplePublisher
 from dev.upstream.rss import render_feed

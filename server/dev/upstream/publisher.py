@@ -6,7 +6,8 @@ from http import HTTPStatus
 from sqlalchemy import update
 
 from dev.config import DevConfig
-from dev.sample_data.items import SampleItem, build_sample_items
+from dev.sample_data.item import SampleItem
+from dev.sample_data.news import build_sample_items
 from dev.upstream.rss import build_article_url
 from watchfloor.api.errors import ApiError
 from watchfloor.context import Context

@@ -2,7 +2,7 @@ from collections.abc import Sequence
 from email.utils import format_datetime
 from xml.etree.ElementTree import Element, SubElement, tostring
 
-from dev.sample_data.items import SampleItem
+from dev.sample_data.item import SampleItem
 from dev.sample_data.sources import SampleSource
 
 

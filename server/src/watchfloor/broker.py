@@ -21,11 +21,9 @@ logger = structlog.get_logger()
 # broker_transport_options cannot set this: the SQL transport passes them on to create_engine.
 SqlTransport.polling_interval = 0.1
 
-TaskMessage = tuple[str, tuple[object, ...], dict[str, object]]
-
 
 class TaskQueue(Protocol):
-    def send_task(self, name: str, args: tuple[object, ...], kwargs: dict[str, object]) -> None: ...
+    def send_task(self, name: str) -> None: ...
 
 
 class CeleryTaskQueue:
@@ -33,24 +31,24 @@ class CeleryTaskQueue:
 
     def __init__(self, broker_url: str) -> None:
         self._celery = create_celery_client(broker_url)
-        self._messages: queue.Queue[TaskMessage] = queue.Queue(MAX_UNSENT_MESSAGES)
+        self._task_names: queue.Queue[str] = queue.Queue(MAX_UNSENT_MESSAGES)
         self._publisher = threading.Thread(target=self._publish_messages, daemon=True)
         self._start_lock = threading.Lock()
 
-    def send_task(self, name: str, args: tuple[object, ...], kwargs: dict[str, object]) -> None:
+    def send_task(self, name: str) -> None:
         with self._start_lock:
             if not self._publisher.is_alive():
                 self._publisher.start()
         try:
-            self._messages.put_nowait((name, args, kwargs))
+            self._task_names.put_nowait(name)
         except queue.Full:
             logger.warning("task_message_dropped", task=name, error="queue.Full")
 
     def _publish_messages(self) -> None:
         while True:
-            name, args, kwargs = self._messages.get()
+            name = self._task_names.get()
             try:
-                self._celery.send_task(name, args, kwargs)
+                self._celery.send_task(name)
             except Exception as error:  # Each transport raises its own driver's exceptions.
                 logger.warning("task_message_dropped", task=name, error=type(error).__name__)
 

@@ -2,14 +2,11 @@
 
 from collections.abc import Callable
 from datetime import datetime
-from typing import Concatenate, ParamSpec
 
 from watchfloor.broker import get_task_name
 from watchfloor.database import Database
 from watchfloor.dependencies import Dependencies
 from watchfloor.settings import Settings
-
-P = ParamSpec("P")
 
 
 class Context:
@@ -21,11 +18,13 @@ class Context:
     def get_time(self) -> datetime:
         return self.dependencies.clock()
 
-    def enqueue_task(
-        self, task: Callable[Concatenate["Context", P], None], *args: P.args, **kwargs: P.kwargs
-    ) -> None:
-        """Ask a worker to run task with JSON arguments. Never blocks and never raises.
+    def get_current_minute(self) -> datetime:
+        """Return the start of this minute, the cache key of a response that changes with time."""
+        return self.get_time().replace(second=0, microsecond=0)
+
+    def enqueue_task(self, task: Callable[["Context"], None]) -> None:
+        """Ask a worker to run task. Never blocks and never raises.
 
         The message can be lost, so commit the job as a row first and schedule a sweep for it.
         """
-        self.dependencies.task_queue.send_task(get_task_name(task), args, kwargs)
+        self.dependencies.task_queue.send_task(get_task_name(task))

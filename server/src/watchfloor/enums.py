@@ -32,3 +32,4 @@ class LocationPrecision(StrEnum):
 
 
 THREAT_RANK = {Threat.LOW: 0, Threat.MEDIUM: 1, Threat.HIGH: 2, Threat.CRITICAL: 3}
+BREAKING_THREATS = (Threat.CRITICAL, Threat.HIGH)

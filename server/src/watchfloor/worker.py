@@ -28,9 +28,8 @@ def prune_broker(context: Context) -> None:
     delete_consumed_messages(context.settings.broker_url)
 
 
-# A task is a function whose first parameter is the Context. It maps to its interval, or to None
-# if only Context.enqueue_task starts it. Runs can overlap and repeat, so a task is idempotent.
-TASK_INTERVALS: dict[Callable[..., None], timedelta | None] = {
+# Context.enqueue_task can start a task early. Runs can overlap and repeat, so a task is idempotent.
+TASK_INTERVALS: dict[Callable[[Context], None], timedelta] = {
     poll_sources: timedelta(seconds=5),
     refresh_quakes: timedelta(minutes=2),
     probe_streams: timedelta(seconds=15),
@@ -59,7 +58,6 @@ def create_celery_app(settings: Settings, dependencies: Dependencies) -> Celery:
             "options": {"expires": interval.total_seconds()},
         }
         for task, interval in TASK_INTERVALS.items()
-        if interval is not None
     }
     return celery
 
@@ -79,7 +77,7 @@ def run_scheduler(celery: Celery) -> None:
     celery.start(["--quiet", "beat", "--scheduler=celery.beat:Scheduler"])
 
 
-def _register_task(celery: Celery, task: Callable[..., None], context: Context) -> None:
+def _register_task(celery: Celery, task: Callable[[Context], None], context: Context) -> None:
     @celery.task(name=get_task_name(task), shared=False)
-    def run_task(*args: object, **kwargs: object) -> None:
-        task(context, *args, **kwargs)
+    def run_task() -> None:
+        task(context)

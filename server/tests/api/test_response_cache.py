@@ -12,7 +12,7 @@ from watchfloor.news.schemas import NewsPage
 EMPTY_PAGE = NewsPage(items=[], next_cursor=None)
 
 
-async def request_concurrently(database, keys, load_body):
+async def send_concurrent_requests(database, keys, load_body):
     cache = ResponseCache(database, VersionReader(database))
     request = Request({"type": "http", "headers": []})
     responses = await asyncio.gather(
@@ -27,7 +27,7 @@ async def request_concurrently(database, keys, load_body):
 def test_concurrent_requests_for_one_key_load_it_once(database):
     load_body = Mock(return_value=EMPTY_PAGE)
 
-    asyncio.run(request_concurrently(database, ["page"] * 20, load_body))
+    asyncio.run(send_concurrent_requests(database, ["page"] * 20, load_body))
 
     assert load_body.call_count == 1
 
@@ -39,7 +39,7 @@ def test_loading_one_key_does_not_block_another(database):
         barrier.wait()
         return EMPTY_PAGE
 
-    assert asyncio.run(request_concurrently(database, ["movements", "page"], load_body)) == [
+    assert asyncio.run(send_concurrent_requests(database, ["movements", "page"], load_body)) == [
         200,
         200,
     ]

@@ -22,12 +22,12 @@ def subscriber(install, google_play, task_queue, context):
 
 
 @pytest.fixture
-def recheck_after(clock, context):
-    def recheck_after(**duration):
+def run_recheck_after(clock, context):
+    def run_recheck_after(**duration):
         clock.advance_time(**duration)
         recheck_play_subscriptions(context)
 
-    return recheck_after
+    return run_recheck_after
 
 
 @pytest.mark.parametrize(
@@ -75,25 +75,25 @@ def test_google_failure_is_retryable(install, google_play, status_code):
     assert (response.status_code, response.json()["code"]) == (503, "store_unavailable")
 
 
-def test_purchase_is_acknowledged_once(subscriber, google_play, recheck_after):
-    recheck_after(hours=6)
+def test_purchase_is_acknowledged_once(subscriber, google_play, run_recheck_after):
+    run_recheck_after(hours=6)
     assert google_play.acknowledged_tokens == [PURCHASE_TOKEN]
 
 
-def test_pending_purchase_is_not_acknowledged(install, google_play, recheck_after):
+def test_pending_purchase_is_not_acknowledged(install, google_play, run_recheck_after):
     google_play.set_subscription(state="PENDING")
     submit_token(install)
-    recheck_after(hours=6)
+    run_recheck_after(hours=6)
     assert google_play.acknowledged_tokens == []
 
 
-def test_failed_acknowledgement_is_retried(install, google_play, recheck_after):
+def test_failed_acknowledgement_is_retried(install, google_play, run_recheck_after):
     google_play.set_subscription()
     submit_token(install)
     google_play.error_status_by_method["POST"] = 503
-    recheck_after(minutes=1)
+    run_recheck_after(minutes=1)
     google_play.error_status_by_method.clear()
-    recheck_after(minutes=2)
+    run_recheck_after(minutes=2)
     assert google_play.acknowledged_tokens == [PURCHASE_TOKEN]
 
 
@@ -102,22 +102,24 @@ def test_access_continues_until_the_renewal_is_read(subscriber, clock):
     assert subscriber.is_pro() is True
 
 
-def test_recheck_reads_a_renewal(subscriber, google_play, recheck_after):
+def test_recheck_reads_a_renewal(subscriber, google_play, run_recheck_after):
     google_play.set_subscription(expires_in=timedelta(days=60))
-    recheck_after(days=30)
+    run_recheck_after(days=30)
     assert subscriber.get_entitlement()["expiresAt"] == "2027-03-10T12:10:00Z"
 
 
-def test_recheck_reads_a_refund(subscriber, google_play, recheck_after):
+def test_recheck_reads_a_refund(subscriber, google_play, run_recheck_after):
     google_play.set_subscription(state="EXPIRED")
-    recheck_after(hours=6)
+    run_recheck_after(hours=6)
     assert subscriber.is_pro() is False
 
 
 @pytest.mark.parametrize("status_code", [404, 503])
-def test_failed_recheck_keeps_the_paid_period(subscriber, google_play, recheck_after, status_code):
+def test_failed_recheck_keeps_the_paid_period(
+    subscriber, google_play, run_recheck_after, status_code
+):
     google_play.error_status_by_method["GET"] = status_code
-    recheck_after(hours=6)
+    run_recheck_after(hours=6)
     assert subscriber.is_pro() is True
 
 
@@ -143,14 +145,14 @@ def test_installs_move_to_a_replacement_once_it_is_paid(
 
 
 def test_logs_hold_no_token_or_install_id(
-    subscriber, google_play, recheck_after, capsys, monkeypatch, request
+    subscriber, google_play, run_recheck_after, capsys, monkeypatch, request
 ):
     monkeypatch.setattr(logging.root, "handlers", [])
     request.addfinalizer(structlog.reset_defaults)
     configure_logging(level=logging.DEBUG)
     google_play.error_status_by_method["GET"] = 500
     submit_token(subscriber)
-    recheck_after(hours=6)
+    run_recheck_after(hours=6)
 
     log = capsys.readouterr().err
     secrets = [PURCHASE_TOKEN, "access-1", subscriber.headers["X-Install-Id"]]

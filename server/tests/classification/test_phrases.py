@@ -1,5 +1,5 @@
 from watchfloor.classification.phrases import PhraseIndex
-from watchfloor.classification.tokens import tokenize
+from watchfloor.classification.tokens import tokenize_text
 
 INDEX = PhraseIndex(
     [("Sudan", "SD"), ("South Sudan", "SS"), ("Niger", "NE"), ("Niger Delta", "NG")]
@@ -7,7 +7,7 @@ INDEX = PhraseIndex(
 
 
 def find_matches(text):
-    return INDEX.find_matches(tokenize(text).words)
+    return INDEX.find_matches(tokenize_text(text).words)
 
 
 def test_longest_phrase_wins():

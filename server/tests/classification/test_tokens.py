@@ -1,6 +1,6 @@
 import pytest
 
-from watchfloor.classification.tokens import tokenize
+from watchfloor.classification.tokens import tokenize_text
 
 
 @pytest.mark.parametrize(
@@ -19,8 +19,8 @@ from watchfloor.classification.tokens import tokenize
     ],
 )
 def test_words_are_normalized(text, expected):
-    assert " ".join(tokenize(text).words) == expected
+    assert " ".join(tokenize_text(text).words) == expected
 
 
 def test_spellings_keep_the_letter_case():
-    assert tokenize("U.S. tells us").spellings == ("US", "tells", "us")
+    assert tokenize_text("U.S. tells us").spellings == ("US", "tells", "us")

@@ -3,7 +3,7 @@ import shapely
 
 from watchfloor.features.builtin import load_builtin_features
 from watchfloor.features.catalog import load_catalog
-from watchfloor.features.geometry import to_shape
+from watchfloor.features.geometry import convert_to_shape
 
 
 def list_features(layer):
@@ -39,7 +39,11 @@ def test_layer_has_its_minimum_feature_count(layer, min_count):
 )
 def test_conflict_zones_at_position(position, expected):
     point = shapely.Point(position)
-    zones = [zone for zone in list_features("conflict") if to_shape(zone.geometry).contains(point)]
+    zones = [
+        zone
+        for zone in list_features("conflict")
+        if convert_to_shape(zone.geometry).contains(point)
+    ]
 
     assert [zone.id for zone in zones] == expected
 
@@ -47,14 +51,14 @@ def test_conflict_zones_at_position(position, expected):
 def test_conflict_zones_are_valid_polygons():
     zones = list_features("conflict")
 
-    assert [zone.id for zone in zones if not to_shape(zone.geometry).is_valid] == []
+    assert [zone.id for zone in zones if not convert_to_shape(zone.geometry).is_valid] == []
 
 
 def test_every_cable_route_reaches_all_its_landings(features_by_id):
     catalog = load_catalog()
     missed_landings = []
     for cable_key, cable in catalog.cable.entries.items():
-        route = to_shape(features_by_id[f"cable-{cable_key}"].geometry)
+        route = convert_to_shape(features_by_id[f"cable-{cable_key}"].geometry)
         missed_landings += [
             (cable_key, key)
             for key in cable.landing_keys

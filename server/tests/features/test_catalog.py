@@ -22,24 +22,24 @@ trunks = [["atlantis", [0, 0]]]
 
 
 @pytest.fixture
-def load_with_entry(tmp_path):
+def load_catalog_with_entry(tmp_path):
     for name in ("credits", "landings", "cable_counts"):
         (tmp_path / f"{name}.toml").touch()
     for layer in Layer:
         (tmp_path / f"{layer}.toml").write_text(EMPTY_LAYER)
 
-    def load_with_entry(layer, entry, encoding="utf-8"):
+    def load_catalog_with_entry(layer, entry, encoding="utf-8"):
         (tmp_path / f"{layer}.toml").write_text(EMPTY_LAYER + entry, encoding=encoding)
         return load_catalog(tmp_path)
 
-    return load_with_entry
+    return load_catalog_with_entry
 
 
 @pytest.mark.parametrize("encoding", ["utf-8", "utf-8-sig"])
-def test_valid_entry_loads(load_with_entry, encoding):
+def test_valid_entry_loads(load_catalog_with_entry, encoding):
     entry = f"{CHOKEPOINT}coordinates = [101, 2]\nunchecked = true"
 
-    catalog = load_with_entry("chokepoint", entry, encoding)
+    catalog = load_catalog_with_entry("chokepoint", entry, encoding)
 
     assert catalog.chokepoint.entries["test"].coordinates == (101, 2)
 
@@ -54,35 +54,37 @@ def test_valid_entry_loads(load_with_entry, encoding):
         'sources = ["eia"]\nchecked_at = 2027-01-09\nunchecked = true',
     ],
 )
-def test_entry_must_be_either_checked_or_marked_unchecked(load_with_entry, provenance):
+def test_entry_must_be_either_checked_or_marked_unchecked(load_catalog_with_entry, provenance):
     with pytest.raises(ValueError, match="set either sources and checked_at, or unchecked = true"):
-        load_with_entry("chokepoint", f"{CHOKEPOINT}coordinates = [101, 2]\n{provenance}")
+        load_catalog_with_entry("chokepoint", f"{CHOKEPOINT}coordinates = [101, 2]\n{provenance}")
 
 
-def test_swapped_coordinates_are_rejected_with_the_entry_key(load_with_entry):
+def test_swapped_coordinates_are_rejected_with_the_entry_key(load_catalog_with_entry):
     with pytest.raises(ValueError, match=r"chokepoint\.entries\.test\.coordinates\.1"):
-        load_with_entry("chokepoint", f"{CHOKEPOINT}coordinates = [2, 101]\nunchecked = true")
+        load_catalog_with_entry(
+            "chokepoint", f"{CHOKEPOINT}coordinates = [2, 101]\nunchecked = true"
+        )
 
 
-def test_unknown_field_is_rejected(load_with_entry):
+def test_unknown_field_is_rejected(load_catalog_with_entry):
     entry = f"{CHOKEPOINT}coordinates = [101, 2]\nunchecked = true\noil_flow = 3"
 
     with pytest.raises(ValueError, match=r"chokepoint\.entries\.test\.oil_flow"):
-        load_with_entry("chokepoint", entry)
+        load_catalog_with_entry("chokepoint", entry)
 
 
-def test_unknown_source_is_rejected(load_with_entry):
+def test_unknown_source_is_rejected(load_catalog_with_entry):
     entry = f'{CHOKEPOINT}coordinates = [101, 2]\nsources = ["atlas"]\nchecked_at = 2027-01-09'
 
     with pytest.raises(ValueError, match=r"chokepoint test: \['atlas'\] not in credits\.toml"):
-        load_with_entry("chokepoint", entry)
+        load_catalog_with_entry("chokepoint", entry)
 
 
-def test_unknown_landing_is_rejected(load_with_entry):
+def test_unknown_landing_is_rejected(load_catalog_with_entry):
     with pytest.raises(ValueError, match=r"cable test: \['atlantis'\] not in landings\.toml"):
-        load_with_entry("cable", CABLE)
+        load_catalog_with_entry("cable", CABLE)
 
 
-def test_syntax_error_names_the_file_and_line(load_with_entry):
+def test_syntax_error_names_the_file_and_line(load_catalog_with_entry):
     with pytest.raises(ValueError, match=r"cable\.toml: .*line 3"):
-        load_with_entry("cable", "name = unquoted\n")
+        load_catalog_with_entry("cable", "name = unquoted\n")

@@ -2,15 +2,15 @@ import pytest
 import shapely
 
 from watchfloor.features.geojson import Point
-from watchfloor.features.geometry import buffer_by_km, normalize_route, to_shape
+from watchfloor.features.geometry import buffer_by_km, convert_to_shape, normalize_route
 
 
 def test_route_across_the_antimeridian_spans_the_short_way():
-    assert to_shape(normalize_route([[(170, 0), (-170, 0)]])).length == 20
+    assert convert_to_shape(normalize_route([[(170, 0), (-170, 0)]])).length == 20
 
 
 def test_route_across_the_antimeridian_is_far_from_the_prime_meridian():
-    route = to_shape(normalize_route([[(170, 0), (-170, 0)]]))
+    route = convert_to_shape(normalize_route([[(170, 0), (-170, 0)]]))
 
     assert route.distance(shapely.Point(0, 0)) == 170
 

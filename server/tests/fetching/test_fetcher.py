@@ -51,7 +51,11 @@ def test_host_with_any_non_public_address_is_refused(network, address):
 
 @pytest.mark.parametrize(
     ("location", "expected_error"),
-    [("http://intranet.example/", "non-public"), ("ftp://wire.example/a", "not an absolute http")],
+    [
+        ("http://intranet.example/", "non-public"),
+        ("ftp://wire.example/a", "not an absolute http"),
+        ("https://wire.example:99999/", "invalid port 99999"),
+    ],
 )
 def test_redirect_target_is_checked(network, location, expected_error):
     network.addresses_by_host["intranet.example"] = ["10.0.0.1"]

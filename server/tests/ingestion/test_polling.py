@@ -26,7 +26,7 @@ def poll_source(context, network, create_source):
     return poll_source
 
 
-def claim_wire(database, clock):
+def claim_wire_source(database, clock):
     with database.begin_write() as session:
         return claim_source(session, host="wire.example", now=clock.now)
 
@@ -158,15 +158,15 @@ def test_host_serves_one_lease_at_a_time(create_source, database, clock):
     create_source()
     create_source("wire-europe", host="wire.example")
 
-    assert claim_wire(database, clock).id == "wire"
-    assert claim_wire(database, clock) is None
+    assert claim_wire_source(database, clock).id == "wire"
+    assert claim_wire_source(database, clock) is None
 
 
 def test_source_of_a_dead_worker_is_polled_when_its_lease_expires(
     poll_source, create_source, database, clock
 ):
     create_source()
-    claim_wire(database, clock)
+    claim_wire_source(database, clock)
 
     assert poll_source(FEED).status == "pending"
     clock.advance_time(seconds=60)
@@ -175,9 +175,9 @@ def test_source_of_a_dead_worker_is_polled_when_its_lease_expires(
 
 def test_worker_cannot_release_a_lease_that_was_taken_over(create_source, database, clock):
     create_source()
-    expired_claim = claim_wire(database, clock)
+    expired_claim = claim_wire_source(database, clock)
     clock.advance_time(seconds=60)
-    claim_wire(database, clock)
+    claim_wire_source(database, clock)
 
     with database.begin_write() as session:
         assert release_source(session, expired_claim) is None

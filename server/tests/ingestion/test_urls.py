@@ -1,12 +1,11 @@
 from urllib.parse import quote, urlencode
 
 import pytest
-from hypothesis import given, settings
+from hypothesis import given
 from hypothesis import strategies as st
 
 from watchfloor.ingestion.urls import canonicalize_url, compute_item_id, resolve_http_url
 
-seeded = settings(derandomize=True, deadline=None, max_examples=60)
 urls = st.builds(
     lambda path, query: f"https://wire.example/{quote(path)}?{urlencode(query)}",
     st.text(max_size=20),
@@ -42,13 +41,11 @@ def test_other_links_are_not_http_urls(url):
     assert resolve_http_url(url, base_url="") is None
 
 
-@seeded
 @given(urls)
 def test_canonicalisation_is_idempotent(url):
     assert canonicalize_url(f"https:{canonicalize_url(url)}") == canonicalize_url(url)
 
 
-@seeded
 @given(urls, st.text(max_size=10))
 def test_id_ignores_scheme_tracking_and_fragment(url, text):
     decorated_url = f"{url.replace('https', 'http', 1)}&utm_term={quote(text)}#{quote(text)}"
@@ -56,7 +53,6 @@ def test_id_ignores_scheme_tracking_and_fragment(url, text):
     assert compute_item_id(decorated_url) == compute_item_id(url)
 
 
-@seeded
 @given(urls, st.sets(st.text(max_size=6), min_size=2, max_size=2))
 def test_id_depends_on_content_parameter(url, values):
     assert len({compute_item_id(f"{url}&id={quote(value)}") for value in values}) == 2

@@ -2,7 +2,7 @@ from watchfloor.live.schemas import Resource
 from watchfloor.live.service import mark_resource_changed
 
 
-def mark_changed(database, *resources):
+def mark_resources_changed(database, *resources):
     with database.begin_write() as session:
         for resource in resources:
             mark_resource_changed(session, resource)
@@ -19,16 +19,16 @@ def test_new_item_is_announced_and_then_listed(client, create_item):
 
 def test_one_transaction_sends_one_message_to_every_client(client, database):
     with client.websocket_connect("/live") as first, client.websocket_connect("/live") as second:
-        mark_changed(database, Resource.QUAKES, Resource.TENSION)
+        mark_resources_changed(database, Resource.QUAKES, Resource.TENSION)
 
         assert first.receive_json() == {"resources": ["quakes", "tension"]}
         assert second.receive_json() == {"resources": ["quakes", "tension"]}
 
 
 def test_change_before_connection_is_not_announced(client, database):
-    mark_changed(database, Resource.NEWS)
+    mark_resources_changed(database, Resource.NEWS)
     with client.websocket_connect("/live") as websocket:
-        mark_changed(database, Resource.STREAMS)
+        mark_resources_changed(database, Resource.STREAMS)
 
         assert websocket.receive_json() == {"resources": ["streams"]}
 
@@ -36,6 +36,6 @@ def test_change_before_connection_is_not_announced(client, database):
 def test_frame_from_client_is_ignored(client, database):
     with client.websocket_connect("/live") as websocket:
         websocket.send_bytes(b"\x00")
-        mark_changed(database, Resource.REPORTS)
+        mark_resources_changed(database, Resource.REPORTS)
 
         assert websocket.receive_json() == {"resources": ["reports"]}

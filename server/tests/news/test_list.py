@@ -80,7 +80,7 @@ def test_pages_hold_each_matching_item_once_in_order(client, create_item):
     ]
     items.sort(key=lambda item: item.published_at)
 
-    @hypothesis.settings(derandomize=True, deadline=None, max_examples=40)
+    @hypothesis.settings(max_examples=40)
     @hypothesis.given(
         limit=st.integers(1, 13),
         region=st.sampled_from([[], ["asia"]]),

@@ -9,22 +9,22 @@ from watchfloor.reports.tasks import generate_reports
 
 
 @pytest.fixture
-def request_concurrently(request_report):
-    def request_concurrently(request_count):
+def request_reports(request_report):
+    def request_reports(request_count):
         """Return the number of responses with each status code."""
         with ThreadPoolExecutor(10) as executor:
             futures = [executor.submit(request_report) for _ in range(request_count)]
         return Counter(future.result().status_code for future in futures)
 
-    return request_concurrently
+    return request_reports
 
 
-def test_concurrent_requests_get_exactly_20_reports(request_concurrently):
-    assert request_concurrently(40) == {202: 20, 429: 20}
+def test_concurrent_requests_get_exactly_20_reports(request_reports):
+    assert request_reports(40) == {202: 20, 429: 20}
 
 
-def test_refusal_names_the_limit_and_its_reset(request_concurrently, request_report):
-    request_concurrently(20)
+def test_refusal_names_the_limit_and_its_reset(request_reports, request_report):
+    request_reports(20)
 
     response = request_report()
 
@@ -37,9 +37,9 @@ def test_refusal_names_the_limit_and_its_reset(request_concurrently, request_rep
 
 @pytest.mark.parametrize(("seconds", "expected_status"), [(43_199, 429), (43_200, 202)])
 def test_limit_resets_at_midnight_utc(
-    request_concurrently, request_report, context, clock, seconds, expected_status
+    request_reports, request_report, context, clock, seconds, expected_status
 ):
-    request_concurrently(20)
+    request_reports(20)
     generate_reports(context)
 
     clock.advance_time(seconds=seconds)
@@ -47,32 +47,30 @@ def test_limit_resets_at_midnight_utc(
     assert request_report().status_code == expected_status
 
 
-def test_failed_report_does_not_count(request_concurrently, model, context):
-    request_concurrently(20)
+def test_failed_report_does_not_count(request_reports, model, context):
+    request_reports(20)
     model.queued_results = [httpx.Response(500)]
 
     generate_reports(context)
 
-    assert request_concurrently(3) == {202: 1, 429: 2}
+    assert request_reports(3) == {202: 1, 429: 2}
 
 
-def test_each_install_has_its_own_limit(
-    request_concurrently, request_report, grant_pro, install_id
-):
+def test_each_install_has_its_own_limit(request_reports, request_report, grant_pro, install_id):
     other_install_id = str(uuid4())
     grant_pro(other_install_id, store_id=install_id)
-    request_concurrently(20)
+    request_reports(20)
 
     assert request_report(install_id=other_install_id).status_code == 202
 
 
 def test_subscription_gets_100_attempts_over_its_installs_including_failures(
-    request_concurrently, request_report, grant_pro, install_id, clock
+    request_reports, request_report, grant_pro, install_id, clock
 ):
     other_install_id = str(uuid4())
     grant_pro(other_install_id, store_id=install_id)
     for request_count in (20, 20, 20, 20, 19):
-        request_concurrently(request_count)
+        request_reports(request_count)
         clock.advance_time(minutes=5)
 
     responses = [request_report(install_id=other_install_id) for _ in range(2)]

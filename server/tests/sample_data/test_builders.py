@@ -1,6 +1,6 @@
 from collections import Counter
 
-from dev.sample_data.items import build_sample_items, build_ticker_item
+from dev.sample_data.news import build_sample_items, build_ticker_item
 from dev.sample_data.quakes import build_sample_quakes
 from tests.support.fakes import NOW
 from watchfloor.classification.threat import classify_threat

@@ -69,6 +69,9 @@ def test_newest_story_has_six_publishers(newest_items):
     assert (newest_items[0].threat, newest_items[0].source_count) == ("critical", 6)
 
 
-def test_newest_items_cover_every_region_and_threat(newest_items):
+def test_newest_items_cover_every_region(newest_items):
     assert {item.region for item in newest_items} == {*Region, None}
+
+
+def test_newest_items_cover_every_threat(newest_items):
     assert {item.threat for item in newest_items} == set(Threat)

@@ -1,5 +1,7 @@
 from collections import Counter
 
+import pytest
+
 from tests.support.fakes import NOW
 from watchfloor.enums import Region
 from watchfloor.sources.catalog import (
@@ -22,12 +24,15 @@ def list_sources(client):
     return client.get("/sources").json()["items"]
 
 
-def test_catalog_has_at_least_80_distinct_https_feeds():
+def test_catalog_has_at_least_80_distinct_feeds():
     catalog = load_catalog()
 
     assert len({source.id for source in catalog}) == len(catalog) >= 80
     assert len({source.url for source in catalog}) == len(catalog)
-    assert {source.url.scheme for source in catalog} == {"https"}
+
+
+def test_catalog_urls_use_https():
+    assert {source.url.scheme for source in load_catalog()} == {"https"}
 
 
 def test_each_region_has_at_least_twelve_sources():
@@ -72,10 +77,15 @@ def test_removed_source_keeps_its_items(database, client, create_item):
     assert client.get("/news/item-1").json()["source"] == "Radio"
 
 
-def test_polling_state_is_reset_only_by_a_new_url(database, client, create_source):
+@pytest.mark.parametrize(
+    ("url", "expected_status"),
+    [("https://wire.example/feed", "gone"), ("https://wire.example/new", "pending")],
+)
+def test_polling_state_is_reset_only_by_a_new_url(
+    database, client, create_source, url, expected_status
+):
     create_source(next_poll_at=None)
 
-    install_custom_list(database)
-    assert list_sources(client)[0]["status"] == "gone"
-    install_custom_list(database, "https://wire.example/new")
-    assert list_sources(client)[0]["status"] == "pending"
+    install_custom_list(database, url)
+
+    assert list_sources(client)[0]["status"] == expected_status

@@ -121,3 +121,10 @@ def test_clients_are_notified_only_when_a_status_changes(run_probes, database):
     with database.begin_read() as session:
         # One change stores the catalog, and the other sets the status to live.
         assert session.get(ResourceVersionRecord, Resource.STREAMS).version == 2
+
+
+def test_unexpected_exception_fails_only_its_stream(run_probes, store_streams, network):
+    store_streams("a", "broken")
+    network.handlers_by_url["https://tv.example/broken.m3u8"] = lambda _request: 1 / 0
+
+    assert run_probes(*map(build_playlist, [1, 2])) == ["offline", "live"]

@@ -1,7 +1,6 @@
 """Test doubles for the edges in watchfloor.dependencies."""
 
 import inspect
-import json
 from datetime import UTC, datetime, timedelta
 from ipaddress import ip_address
 
@@ -29,17 +28,16 @@ class FakeClock:
 
 class FakeTaskQueue:
     def __init__(self):
-        self.messages = []
+        self.task_names = []
 
-    def send_task(self, name, args, kwargs):
-        self.messages.append(json.loads(json.dumps([name, args, kwargs])))
+    def send_task(self, name):
+        self.task_names.append(name)
 
     def run_tasks(self, context):
         """Run the queued tasks, and those that they enqueue, as a worker would."""
         tasks = {get_task_name(task): task for task in TASK_INTERVALS}
-        while self.messages:
-            name, args, kwargs = self.messages.pop(0)
-            tasks[name](context, *args, **kwargs)
+        while self.task_names:
+            tasks[self.task_names.pop(0)](context)
 
 
 class FakeNetwork:

@@ -1,5 +1,6 @@
 import pytest
 
+from tests.support.feeds import build_item, build_rss
 from watchfloor.ingestion.tasks import poll_sources
 from watchfloor.tension.service import get_overview
 
@@ -9,13 +10,7 @@ def ingest_titles(context, clock, network, task_queue, create_source):
     """Poll a feed whose entries share one link, run the queued tasks and return the top score."""
 
     def ingest_titles(*titles):
-        entries = "".join(
-            f"<item><title>{title}</title><link>https://wire.example/1</link></item>"
-            for title in titles
-        )
-        network.set_response(
-            create_source().url, f'<rss version="2.0"><channel>{entries}</channel></rss>'
-        )
+        network.set_response(create_source().url, build_rss(*map(build_item, titles)))
         clock.advance_time(minutes=10)
         poll_sources(context)
         task_queue.run_tasks(context)

@@ -16,12 +16,13 @@ from watchfloor.admin.uploads import (
     parse_entries,
 )
 from watchfloor.api.schemas import ApiSchema
-from watchfloor.features.attributes import Description, Label
+from watchfloor.features.attributes import Description
 from watchfloor.features.catalog import load_catalog
 from watchfloor.features.layers import FREE_LAYERS, Layer
 from watchfloor.features.proximity import derive_proximity_fields
 from watchfloor.features.schemas import FEATURE_ADAPTER, CableLanding, MapFeature
 from watchfloor.features.vulnerability import score_landings
+from watchfloor.field_types import Label
 
 
 class UploadedProperties(ApiSchema):

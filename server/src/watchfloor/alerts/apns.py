@@ -8,7 +8,7 @@ import jwt
 from pydantic import BaseModel, Field, ValidationError
 
 from watchfloor.alerts.push import ErrorName, PushMessage, SendOutcome, SendResult
-from watchfloor.ingestion.intervals import parse_retry_after
+from watchfloor.retries import parse_retry_after
 
 # Apple requires a renewal interval of between 20 and 60 minutes.
 JWT_LIFETIME = timedelta(minutes=45)

@@ -5,12 +5,7 @@ from datetime import datetime, timedelta
 from sqlalchemy import ColumnElement, select
 from sqlalchemy.orm import Session
 
-from watchfloor.alerts.rules import (
-    BREAKING_THREATS,
-    MAX_ITEM_AGE,
-    compute_local_minute,
-    get_required_regions,
-)
+from watchfloor.alerts.rules import MAX_ITEM_AGE, compute_local_minute, get_required_regions
 from watchfloor.alerts.schemas import (
     MINUTES_PER_DAY,
     AlertEstimate,
@@ -18,7 +13,7 @@ from watchfloor.alerts.schemas import (
     AlertWatchlist,
     QuietHours,
 )
-from watchfloor.enums import Threat
+from watchfloor.enums import BREAKING_THREATS, Threat
 from watchfloor.news.models import NewsCountryRecord, NewsItemRecord
 from watchfloor.news.search import select_text_matches, split_words
 from watchfloor.news.sort_keys import compute_min_sort_key

@@ -10,7 +10,7 @@ from pydantic import AliasPath, BaseModel, Field, ValidationError
 
 from watchfloor.alerts.push import ErrorName, PushMessage, SendOutcome, SendResult
 from watchfloor.google_oauth import AccessTokenProvider, GoogleOAuthError
-from watchfloor.ingestion.intervals import parse_retry_after
+from watchfloor.retries import parse_retry_after
 
 FCM_SCOPE = "https://www.googleapis.com/auth/firebase.messaging"
 DEFAULT_QUOTA_DELAY = timedelta(minutes=1)

@@ -20,12 +20,14 @@ from watchfloor.alerts.rules import is_alertable
 from watchfloor.alerts.schemas import PushProvider
 from watchfloor.alerts.tokens import delete_token, disable_token
 from watchfloor.database import acquire_transaction_lock
+from watchfloor.retries import compute_backoff_delay
 
 # The number of concurrent streams that httpx opens on one HTTP/2 connection.
 BATCH_SIZE = 100
 LEASE_DURATION = timedelta(seconds=60)
 MIN_RETRY_DELAY = timedelta(seconds=5)
 MAX_RETRY_DELAY = timedelta(minutes=15)
+MAX_JITTER = 0.2
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -138,8 +140,9 @@ def _apply_result(delivery: DeliveryRecord, result: SendResult, *, now: datetime
         delivery.status = DeliveryStatus.SENT
         delivery.sent_at = now
     elif result.outcome is SendOutcome.RETRYABLE_ERROR:
-        factor = min(2 ** (delivery.attempt_count - 1), MAX_RETRY_DELAY / MIN_RETRY_DELAY)
-        backoff_delay = MIN_RETRY_DELAY * factor * random.uniform(1, 1.2)
+        backoff_delay = random.uniform(1, 1 + MAX_JITTER) * compute_backoff_delay(
+            delivery.attempt_count, initial_delay=MIN_RETRY_DELAY, max_delay=MAX_RETRY_DELAY
+        )
         delivery.next_attempt_at = now + max(backoff_delay, result.retry_after or backoff_delay)
     else:
         delivery.status = DeliveryStatus.DISCARDED

@@ -11,6 +11,7 @@ from pydantic import StringConstraints
 from watchfloor.alerts.rules import MAX_ITEM_AGE
 from watchfloor.enums import Threat
 from watchfloor.news.models import NewsItemRecord
+from watchfloor.text import truncate_text
 
 # JSON takes at most 6 bytes a character, so a payload stays under the providers' 4,096 bytes.
 MAX_BODY_LENGTH = 500
@@ -60,11 +61,10 @@ class PushSender(Protocol):
 
 def build_message(item: NewsItemRecord) -> PushMessage:
     labels = [value.replace("_", " ").title() for value in (item.threat, item.region) if value]
-    is_too_long = len(item.title) > MAX_BODY_LENGTH
     return PushMessage(
         news_id=item.id,
         threat=item.threat,
         title=" · ".join(labels),
-        body=f"{item.title[: MAX_BODY_LENGTH - 1]}…" if is_too_long else item.title,
+        body=truncate_text(item.title, MAX_BODY_LENGTH),
         expires_at=item.published_at + MAX_ITEM_AGE,
     )

@@ -4,10 +4,9 @@ from collections.abc import Iterable
 from datetime import datetime, timedelta
 from zoneinfo import ZoneInfo
 
-from watchfloor.enums import Region, Threat
+from watchfloor.enums import BREAKING_THREATS, Region
 from watchfloor.news.models import NewsItemRecord
 
-BREAKING_THREATS = (Threat.CRITICAL, Threat.HIGH)
 MAX_ITEM_AGE = timedelta(hours=2)
 # The values are stored in alert_preferences.region_mask, so they must not change.
 REGION_BITS = {

@@ -3,7 +3,7 @@
 from collections.abc import Iterable
 from typing import Generic, NamedTuple, TypeVar
 
-from watchfloor.classification.tokens import tokenize
+from watchfloor.classification.tokens import tokenize_text
 
 Value = TypeVar("Value")
 
@@ -31,7 +31,7 @@ class PhraseIndex(Generic[Value]):
         self._root = _Node[Value]()
         for phrase, value in entries:
             node = self._root
-            for word in tokenize(phrase).words:
+            for word in tokenize_text(phrase).words:
                 if word not in node.children:
                     node.children[word] = _Node()
                 node = node.children[word]

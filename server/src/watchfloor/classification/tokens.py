@@ -35,7 +35,7 @@ class Tokens(NamedTuple):
 
 
 @lru_cache(maxsize=64)
-def tokenize(text: str) -> Tokens:
+def tokenize_text(text: str) -> Tokens:
     """Split text into accent-folded words, with a SENTENCE_BREAK token after each sentence.
 
     A hyphen separates words. A possessive ending, an apostrophe inside a word, the periods of an

@@ -4,9 +4,9 @@ from typing import Annotated, Literal
 
 from pydantic import BaseModel, Field, PositiveFloat, PositiveInt, StringConstraints
 
-Label = Annotated[str, StringConstraints(min_length=1, max_length=160)]
+from watchfloor.field_types import Label
+
 Description = Annotated[str, StringConstraints(min_length=1, max_length=400)]
-CountryCode = Annotated[str, StringConstraints(pattern=r"^[A-Z]{2}$")]
 Year = Annotated[int, Field(ge=1900, le=2100)]
 
 MovementKind = Literal["deployment", "exercise"]

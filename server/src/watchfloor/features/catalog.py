@@ -1,17 +1,17 @@
 """Reads and validates the catalog files."""
 
-import tomllib
 from functools import cache
 from pathlib import Path
 from typing import Annotated, Self
 
 from pydantic import Field, TypeAdapter, model_validator
 
+from watchfloor.data_files import read_toml
 from watchfloor.features import entries
-from watchfloor.features.attributes import CountryCode
 from watchfloor.features.entries import CatalogModel, Credit, Entry, Key, LandingEntry, LayerFile
 from watchfloor.features.geojson import Geometry
 from watchfloor.features.layers import Layer
+from watchfloor.field_types import CountryCode
 
 DATA_DIRECTORY = Path(__file__).parent / "data"
 
@@ -50,7 +50,7 @@ class Catalog(CatalogModel):
 
 
 def load_catalog(data_directory: Path = DATA_DIRECTORY) -> Catalog:
-    documents = {path.stem: _read_toml(path) for path in data_directory.glob("*.toml")}
+    documents = {path.stem: read_toml(path) for path in data_directory.glob("*.toml")}
     return Catalog.model_validate(documents)
 
 
@@ -62,10 +62,3 @@ def get_geometry_path(layer: Layer) -> Path:
 def load_generated_geometries(layer: Layer) -> dict[str, Geometry]:
     """Read the output of scripts/build_geometry.py for the conflict or cable layer, by key."""
     return TypeAdapter(dict[str, Geometry]).validate_json(get_geometry_path(layer).read_bytes())
-
-
-def _read_toml(path: Path) -> dict[str, object]:
-    try:
-        return tomllib.loads(path.read_text(encoding="utf-8-sig"))
-    except ValueError as error:
-        raise ValueError(f"{path.name}: {error}") from error

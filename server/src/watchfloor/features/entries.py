@@ -8,8 +8,9 @@ from pydantic import BaseModel, ConfigDict, Field, StringConstraints, model_vali
 
 from watchfloor.enums import Region
 from watchfloor.features import attributes
-from watchfloor.features.attributes import CountryCode, Description, Label
+from watchfloor.features.attributes import Description
 from watchfloor.features.geojson import Line, Position
+from watchfloor.field_types import CountryCode, Label
 
 Key = Annotated[str, StringConstraints(pattern=r"^[a-z0-9]+(-[a-z0-9]+)*$")]
 
@@ -39,7 +40,9 @@ class Entry(CatalogModel):
 
     @model_validator(mode="after")
     def validate_provenance(self) -> Self:
-        if not bool(self.sources) == bool(self.checked_at) != self.unchecked:
+        check_fields = (self.sources, self.checked_at)
+        is_valid = not any(check_fields) if self.unchecked else all(check_fields)
+        if not is_valid:
             raise ValueError("set either sources and checked_at, or unchecked = true")
         return self
 
@@ -79,7 +82,7 @@ class CableEntry(attributes.CableAttributes, Entry):
 
     @property
     def landing_keys(self) -> list[str]:
-        keys = [stop for stop in chain(*self.trunks, self.branches) if isinstance(stop, str)]
+        keys = [node for node in chain(*self.trunks, self.branches) if isinstance(node, str)]
         return list(dict.fromkeys(keys))
 
 

@@ -21,7 +21,7 @@ WORLD_OFFSETS = (-360, 0, 360)
 Coordinates = NDArray[np.float64]
 
 
-def to_shape(geometry: Geometry) -> BaseGeometry:
+def convert_to_shape(geometry: Geometry) -> BaseGeometry:
     return shape(geometry.model_dump())
 
 
@@ -46,7 +46,9 @@ def _split_at_antimeridian(line: Sequence[Position] | Coordinates) -> list[BaseG
 
 def buffer_by_km(geometry: Point | MultiPolygon, *, distance_km: float) -> BaseGeometry:
     """Return the area within distance_km of geometry, prepared for repeated intersection tests."""
-    areas = [_buffer_part(part, distance_km) for part in shapely.get_parts(to_shape(geometry))]
+    areas = [
+        _buffer_part(part, distance_km) for part in shapely.get_parts(convert_to_shape(geometry))
+    ]
     wrapped_area = shapely.union_all(
         [translate(area, xoff=offset) for area in areas for offset in WORLD_OFFSETS]
     )
@@ -58,15 +60,17 @@ def _buffer_part(part: BaseGeometry, distance_km: float) -> BaseGeometry:
     """Buffer in a sinusoidal projection centred on part, where nearby distances are true."""
     central_longitude = part.centroid.x
 
-    def project(coordinates: Coordinates) -> Coordinates:
+    def project_coordinates(coordinates: Coordinates) -> Coordinates:
         longitudes, latitudes = coordinates.T
         eastings = (longitudes - central_longitude) * np.cos(np.radians(latitudes))
         return np.column_stack([eastings, latitudes])
 
-    def unproject(coordinates: Coordinates) -> Coordinates:
+    def unproject_coordinates(coordinates: Coordinates) -> Coordinates:
         eastings, latitudes = coordinates.T
         longitudes = eastings / np.cos(np.radians(latitudes)) + central_longitude
         return np.column_stack([longitudes, latitudes])
 
-    projected_area = shapely.transform(part, project).buffer(distance_km / KM_PER_DEGREE)
-    return shapely.transform(projected_area, unproject)
+    projected_area = shapely.transform(part, project_coordinates).buffer(
+        distance_km / KM_PER_DEGREE
+    )
+    return shapely.transform(projected_area, unproject_coordinates)

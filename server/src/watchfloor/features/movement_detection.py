@@ -2,7 +2,7 @@
 
 import re
 
-from watchfloor.classification.tokens import tokenize
+from watchfloor.classification.tokens import tokenize_text
 from watchfloor.features.attributes import MovementKind
 
 _FORCES = (
@@ -55,7 +55,7 @@ SEARCH_PHRASES = sorted(
 
 
 def detect_movement(title: str) -> MovementKind | None:
-    text = " ".join(tokenize(title).words)
+    text = " ".join(tokenize_text(title).words)
     if "?" in title or _NON_FACTUAL.search(text):
         return None
     return next((kind for kind, pattern in _PATTERNS.items() if pattern.search(text)), None)

@@ -4,7 +4,7 @@ from collections.abc import Sequence
 
 from shapely.geometry.base import BaseGeometry
 
-from watchfloor.features.geometry import buffer_by_km, to_shape
+from watchfloor.features.geometry import buffer_by_km, convert_to_shape
 from watchfloor.features.schemas import (
     CableFeature,
     ChokepointFeature,
@@ -37,7 +37,7 @@ class _ProximityIndex:
         for feature in features:
             match feature:
                 case CableFeature() | PipelineFeature():
-                    self._routes[feature.id] = to_shape(feature.geometry)
+                    self._routes[feature.id] = convert_to_shape(feature.geometry)
                 case ChokepointFeature():
                     area = buffer_by_km(feature.geometry, distance_km=CHOKEPOINT_RADIUS_KM)
                     self._chokepoint_areas[feature.id] = area

@@ -35,7 +35,7 @@ async def list_movements(
     request: Request, context: ContextDependency, response_cache: ResponseCacheDependency
 ) -> Response:
     """List the deployments and exercises reported in the last 7 days, one a story, newest first."""
-    minute = context.get_time().replace(second=0, microsecond=0)
+    minute = context.get_current_minute()
     return await response_cache.get_response(
         request,
         resource=Resource.NEWS,

@@ -9,9 +9,9 @@ from typing_extensions import TypeAliasType
 from watchfloor.api.schemas import ApiSchema
 from watchfloor.enums import LocationPrecision, Region
 from watchfloor.features import attributes
-from watchfloor.features.attributes import CountryCode, Label
 from watchfloor.features.geojson import MultiLineString, MultiPolygon, Point
 from watchfloor.features.layers import Layer
+from watchfloor.field_types import CountryCode, Label
 
 
 class Feature(ApiSchema):

@@ -14,6 +14,7 @@ from watchfloor.fetching.addresses import AddressPolicy, IpAddress, Resolver, re
 
 MAX_DOCUMENT_BYTES = 5 * 1024 * 1024
 MAX_REDIRECTS = 5
+MAX_PORT = 65535
 TOTAL_TIMEOUT_SECONDS = 20
 CONNECT_TIMEOUT_SECONDS = 7
 DEFAULT_PORTS = {"http": 80, "https": 443}
@@ -107,9 +108,13 @@ class Fetcher:
     async def _resolve_allowed_addresses(self, url: httpx.URL) -> list[IpAddress]:
         if url.scheme not in DEFAULT_PORTS or not url.host:
             raise FetchError(f"url {url} is not an absolute http or https URL")
+        port = url.port or DEFAULT_PORTS[url.scheme]
+        # httpx accepts any integer, and the socket would then raise OverflowError.
+        if not 0 < port <= MAX_PORT:
+            raise FetchError(f"host {url.host} has the invalid port {port}")
         addresses = await self.resolver(url.raw_host.decode())
         for address in addresses:
-            if not self.address_policy(address, url.port or DEFAULT_PORTS[url.scheme]):
+            if not self.address_policy(address, port):
                 raise FetchError(f"host {url.host} resolves to the non-public address {address}")
         return addresses
 

@@ -6,6 +6,8 @@ import unicodedata
 
 import nh3
 
+from watchfloor.text import truncate_text
+
 MAX_TITLE_LENGTH = 300
 MAX_SUMMARY_LENGTH = 600
 MAX_MARKUP_LENGTH = 20_000
@@ -32,7 +34,7 @@ INVISIBLE_CHARACTER = re.compile(
 
 
 def sanitize_title(markup: str, *, is_html: bool) -> str:
-    return _truncate_text(" ".join(_extract_paragraphs(markup, is_html)), MAX_TITLE_LENGTH)
+    return truncate_text(" ".join(_extract_paragraphs(markup, is_html)), MAX_TITLE_LENGTH)
 
 
 def sanitize_summary(markup: str, *, is_html: bool) -> str:
@@ -42,7 +44,7 @@ def sanitize_summary(markup: str, *, is_html: bool) -> str:
         if not WORDPRESS_FOOTER.fullmatch(paragraph)
     ]
     sentences = [*map(_terminate_sentence, paragraphs[:-1]), *paragraphs[-1:]]
-    return _truncate_text(" ".join(sentences), MAX_SUMMARY_LENGTH)
+    return truncate_text(" ".join(sentences), MAX_SUMMARY_LENGTH)
 
 
 def _extract_paragraphs(markup: str, is_html: bool) -> list[str]:
@@ -71,9 +73,3 @@ def _terminate_sentence(paragraph: str) -> str:
     """Add the period that a standfirst lacks, so that it does not run into the next paragraph."""
     is_sentence = len(paragraph.split()) >= MIN_SENTENCE_WORD_COUNT
     return f"{paragraph}." if is_sentence and paragraph.rstrip("’”'\"")[-1].isalnum() else paragraph
-
-
-def _truncate_text(text: str, max_length: int) -> str:
-    if len(text) <= max_length:
-        return text
-    return text[:max_length].rsplit(" ", 1)[0][: max_length - 1].rstrip(".,;:") + "…"

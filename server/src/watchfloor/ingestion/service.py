@@ -13,6 +13,7 @@ from watchfloor.ingestion import intervals
 from watchfloor.ingestion.leases import postpone_host, release_source
 from watchfloor.ingestion.parser import parse_feed
 from watchfloor.ingestion.store import begin_ingestion
+from watchfloor.retries import parse_retry_after
 from watchfloor.sources.models import SourceRecord
 from watchfloor.tension.indexing import is_scored_item
 from watchfloor.tension.tasks import refresh_tension
@@ -43,7 +44,7 @@ def process_response(context: Context, claimed_source: SourceRecord, document: D
                 _record_success(context, source, document)
     else:
         is_throttled = document.status_code in THROTTLING_STATUS_CODES
-        retry_after = intervals.parse_retry_after(document.headers, now=context.get_time())
+        retry_after = parse_retry_after(document.headers, now=context.get_time())
         record_failure(
             context,
             claimed_source,

@@ -49,7 +49,7 @@ async def list_breaking_stories(
     request: Request, context: ContextDependency, cache: ResponseCacheDependency
 ) -> Response:
     """List the Critical and High stories of the last 24 hours: Critical first, then newest."""
-    minute = context.get_time().replace(second=0, microsecond=0)
+    minute = context.get_current_minute()
     return await cache.get_response(
         request,
         resource=Resource.NEWS,

@@ -11,7 +11,7 @@ from dataclasses import dataclass
 from sqlalchemy import BigInteger, Select, column, func, literal_column, select, table
 from sqlalchemy.orm import Session
 
-from watchfloor.classification.tokens import tokenize
+from watchfloor.classification.tokens import tokenize_text
 from watchfloor.database import is_sqlite
 from watchfloor.news.models import NewsItemRecord
 
@@ -45,7 +45,7 @@ def build_search_text(*, title: str, summary: str) -> str:
 
 def split_words(text: str) -> list[str]:
     """Return the words of text without letter case, accents or punctuation."""
-    return WORD.findall(" ".join(tokenize(ELISION_APOSTROPHE.sub(" ", text)).words).casefold())
+    return WORD.findall(" ".join(tokenize_text(ELISION_APOSTROPHE.sub(" ", text)).words).casefold())
 
 
 def select_text_matches(

@@ -6,7 +6,7 @@ from datetime import datetime, timedelta
 from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
-from watchfloor.enums import Threat
+from watchfloor.enums import BREAKING_THREATS, Threat
 from watchfloor.news.filters import find_sort_keys
 from watchfloor.news.models import NewsItemRecord
 from watchfloor.news.schemas import (
@@ -51,7 +51,7 @@ def list_breaking_stories(session: Session, *, now: datetime) -> BreakingStories
     rows = session.execute(
         select(NewsItemRecord.story_id, NewsItemRecord.sort_key, NewsItemRecord.threat)
         .where(
-            NewsItemRecord.threat.in_([Threat.CRITICAL, Threat.HIGH]),
+            NewsItemRecord.threat.in_(BREAKING_THREATS),
             NewsItemRecord.sort_key >= compute_min_sort_key(now - BREAKING_WINDOW),
         )
         .order_by(is_critical.desc(), NewsItemRecord.sort_key.desc())

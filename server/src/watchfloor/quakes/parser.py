@@ -1,11 +1,11 @@
 """Parses the USGS GeoJSON summary feed."""
 
 from datetime import UTC, datetime
-from typing import Annotated
 
 from pydantic import BaseModel, Field, FiniteFloat, JsonValue, OnErrorOmit, TypeAdapter
 
 from watchfloor.classification.geography import find_region
+from watchfloor.field_types import Latitude, Longitude
 from watchfloor.quakes.schemas import Quake, QuakeGeometry
 
 # The feed named "2.5" starts at 2.45.
@@ -20,10 +20,6 @@ class UsgsProperties(BaseModel):
     title: str | None = None
     status: str | None = None
     type: str | None = None
-
-
-Longitude = Annotated[float, Field(ge=-180, le=180)]
-Latitude = Annotated[float, Field(ge=-90, le=90)]
 
 
 class UsgsGeometry(BaseModel):

@@ -15,7 +15,7 @@ async def list_quakes(
     request: Request, context: ContextDependency, cache: ResponseCacheDependency
 ) -> Response:
     """List seismic events of magnitude 2.5 or more from the last 7 days, newest first."""
-    minute = context.get_time().replace(second=0, microsecond=0)
+    minute = context.get_current_minute()
     return await cache.get_response(
         request,
         resource=Resource.QUAKES,

@@ -7,6 +7,7 @@ import orjson
 from watchfloor.enums import Ownership, Region
 from watchfloor.news.schemas import NewsItem
 from watchfloor.reports.schemas import SectionKind
+from watchfloor.text import truncate_text
 
 # These keep the prompt and the reply within a context of about 4,000 tokens.
 MAX_TITLE_LENGTH = 160
@@ -45,14 +46,9 @@ def build_user_prompt(region: Region, sources: Sequence[NewsItem]) -> str:
             "time": f"{source.published_at:%Y-%m-%d %H:%M}",
             "source": source.source,
             "state_media": source.ownership is Ownership.STATE,
-            "title": _truncate_text(source.title, MAX_TITLE_LENGTH),
-            "summary": _truncate_text(source.summary, MAX_SUMMARY_LENGTH),
+            "title": truncate_text(source.title, MAX_TITLE_LENGTH),
+            "summary": truncate_text(source.summary, MAX_SUMMARY_LENGTH),
         }
         for number, source in enumerate(sources, start=1)
     ]
     return orjson.dumps({"region": region, "items": items}).decode()
-
-
-def _truncate_text(text: str, max_length: int) -> str:
-    """Cut between words where there are any, so that "300" never becomes "3"."""
-    return text if len(text) <= max_length else text[:max_length].rsplit(" ", 1)[0] + "…"

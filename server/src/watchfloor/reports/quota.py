@@ -4,7 +4,7 @@ from datetime import UTC, datetime, time, timedelta
 from http import HTTPStatus
 from math import ceil
 
-from sqlalchemy import ColumnElement, func, select
+from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
 from watchfloor.api.errors import ApiError
@@ -17,30 +17,32 @@ MAX_REPORTS_PER_INSTALL = 20
 MAX_ATTEMPTS_PER_SUBSCRIPTION = 100
 
 
+class ReportLimitError(ApiError):
+    def __init__(self, limit_description: str, retry_after: timedelta) -> None:
+        super().__init__(
+            HTTPStatus.TOO_MANY_REQUESTS,
+            code="report_limit_reached",
+            message=f"the limit for one UTC day is {limit_description}",
+            headers={"Retry-After": str(ceil(retry_after.total_seconds()))},
+        )
+
+
 def check_quota(session: Session, *, install_id: str, subscription_id: int, now: datetime) -> None:
     """Raise 429 at either limit. Insert the report in the same transaction, which holds a lock."""
     acquire_transaction_lock(session, "report_quota")
     fail_overdue_reports(session, now=now)
     day_start = datetime.combine(now.date(), time.min, UTC)
+    time_until_reset = day_start + timedelta(days=1) - now
+    daily_count = select(func.count()).where(ReportRecord.created_at >= day_start)
 
-    def check_limit(max_count: int, unit: str, condition: ColumnElement[bool]) -> None:
-        statement = select(func.count()).where(ReportRecord.created_at >= day_start, condition)
-        if session.execute(statement).scalar_one() >= max_count:
-            seconds_until_reset = ceil((day_start + timedelta(days=1) - now).total_seconds())
-            raise ApiError(
-                HTTPStatus.TOO_MANY_REQUESTS,
-                code="report_limit_reached",
-                message=f"the limit for one UTC day is {max_count} {unit}",
-                headers={"Retry-After": str(seconds_until_reset)},
-            )
+    report_count = daily_count.where(
+        ReportRecord.install_id == install_id, ReportRecord.status != ReportStatus.FAILED
+    )
+    if session.scalars(report_count).one() >= MAX_REPORTS_PER_INSTALL:
+        raise ReportLimitError(f"{MAX_REPORTS_PER_INSTALL} reports per install", time_until_reset)
 
-    check_limit(
-        MAX_REPORTS_PER_INSTALL,
-        "reports per install",
-        (ReportRecord.install_id == install_id) & (ReportRecord.status != ReportStatus.FAILED),
-    )
-    check_limit(
-        MAX_ATTEMPTS_PER_SUBSCRIPTION,
-        "attempts per subscription",
-        ReportRecord.subscription_id == subscription_id,
-    )
+    attempt_count = daily_count.where(ReportRecord.subscription_id == subscription_id)
+    if session.scalars(attempt_count).one() >= MAX_ATTEMPTS_PER_SUBSCRIPTION:
+        raise ReportLimitError(
+            f"{MAX_ATTEMPTS_PER_SUBSCRIPTION} attempts per subscription", time_until_reset
+        )

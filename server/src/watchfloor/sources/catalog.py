@@ -5,14 +5,14 @@ from datetime import datetime
 from pathlib import Path
 from typing import Annotated
 
-from pydantic import BaseModel, BeforeValidator, HttpUrl
+from pydantic import BaseModel, HttpUrl
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from watchfloor.data_files import read_csv
 from watchfloor.database import acquire_transaction_lock
 from watchfloor.enums import Ownership, Region
-from watchfloor.features.attributes import Label
+from watchfloor.field_types import EMPTY_AS_NONE, Label
 from watchfloor.live.schemas import Resource
 from watchfloor.live.service import mark_resource_changed
 from watchfloor.sources.models import SourceRecord
@@ -26,7 +26,7 @@ class SourceDefinition(BaseModel):
     name: Label
     publisher: Label
     ownership: Ownership
-    region: Annotated[Region | None, BeforeValidator(lambda value: value or None)]
+    region: Annotated[Region | None, EMPTY_AS_NONE]
     url: HttpUrl
 
 

@@ -6,22 +6,20 @@ from pathlib import Path
 from typing import Annotated, Self
 from zoneinfo import ZoneInfo
 
-from pydantic import BaseModel, BeforeValidator, HttpUrl, model_validator
+from pydantic import BaseModel, HttpUrl, model_validator
 from sqlalchemy import exists, select
 from sqlalchemy.orm import Session
 
 from watchfloor.data_files import read_csv
 from watchfloor.database import acquire_transaction_lock
 from watchfloor.enums import Ownership
-from watchfloor.features.attributes import CountryCode, Label
-from watchfloor.features.geojson import Latitude, Longitude
+from watchfloor.field_types import EMPTY_AS_NONE, CountryCode, Label, Latitude, Longitude
 from watchfloor.live.schemas import Resource
 from watchfloor.live.service import mark_resource_changed
 from watchfloor.streams.models import StreamRecord
 from watchfloor.streams.schemas import StreamKind, StreamStatus
 
 CATALOG_PATH = Path(__file__).parent / "data" / "streams.csv"
-EMPTY_AS_NONE = BeforeValidator(lambda value: None if value == "" else value)
 
 
 class StreamDefinition(BaseModel):

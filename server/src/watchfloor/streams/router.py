@@ -16,7 +16,7 @@ async def list_streams(
 ) -> Response:
     """List channels and webcams: live streams first, then in catalog order."""
     # The key includes the time, because utcOffsetMinutes follows daylight saving time.
-    minute = context.get_time().replace(second=0, microsecond=0)
+    minute = context.get_current_minute()
     return await cache.get_response(
         request,
         resource=Resource.STREAMS,

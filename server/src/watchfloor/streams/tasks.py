@@ -1,9 +1,13 @@
 import asyncio
 
+import structlog
+
 from watchfloor.context import Context
 from watchfloor.fetching.fetcher import Fetcher, FetchError
 from watchfloor.streams.playlist import PlaylistError, fetch_media_playlist
 from watchfloor.streams.probes import ProbeResult, claim_due_urls, record_results
+
+logger = structlog.get_logger()
 
 
 def probe_streams(context: Context) -> None:
@@ -27,3 +31,6 @@ async def _probe_url(fetcher: Fetcher, url: str) -> ProbeResult:
         return await fetch_media_playlist(fetcher, url)
     except (FetchError, PlaylistError) as error:
         return error
+    except Exception as error:  # A defect that one playlist triggers must not discard its batch.
+        logger.exception("stream_probe_crashed")
+        return PlaylistError(repr(error))

@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from pathlib import Path
 
 from watchfloor.classification.phrases import PhraseIndex
-from watchfloor.classification.tokens import tokenize
+from watchfloor.classification.tokens import tokenize_text
 from watchfloor.data_files import read_toml
 
 
@@ -32,4 +32,6 @@ def find_pair_ids(countries: Collection[str]) -> list[str]:
 
 
 def has_activity_phrase(*, title: str, summary: str) -> bool:
-    return any(_activity_phrases.find_matches(tokenize(text).words) for text in (title, summary))
+    return any(
+        _activity_phrases.find_matches(tokenize_text(text).words) for text in (title, summary)
+    )

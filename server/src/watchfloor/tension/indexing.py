@@ -22,9 +22,8 @@ def record_ingestion_day(session: Session, day: date) -> None:
 
 def replace_mentions(session: Session, items: Sequence[NewsItemRecord]) -> None:
     """Store the mentions of new or edited items, which already have their sort_key."""
-    # A feed that repeats a link with another title adds and edits one item in the same batch.
-    items_by_key = {item.sort_key: item for item in items}
-    session.execute(delete(MentionRecord).where(MentionRecord.sort_key.in_(items_by_key)))
+    sort_keys = [item.sort_key for item in items]
+    session.execute(delete(MentionRecord).where(MentionRecord.sort_key.in_(sort_keys)))
     mentions = [
         {
             "subject_id": subject_id,
@@ -32,7 +31,7 @@ def replace_mentions(session: Session, items: Sequence[NewsItemRecord]) -> None:
             "day": item.published_at.date(),
             "threat": item.threat,
         }
-        for item in items_by_key.values()
+        for item in items
         for subject_id in _list_subject_ids(item)
     ]
     if mentions:

@@ -1,4 +1,3 @@
-from datetime import datetime
 from functools import partial
 from typing import Annotated
 
@@ -6,7 +5,6 @@ from fastapi import APIRouter, Depends, Path, Request, Response
 
 from watchfloor.api.injection import ContextDependency, ResponseCacheDependency
 from watchfloor.billing.access import require_pro
-from watchfloor.context import Context
 from watchfloor.live.schemas import Resource
 from watchfloor.tension import service
 from watchfloor.tension.schemas import TensionOverview, TensionPairDetail
@@ -22,7 +20,8 @@ async def get_tension(
     return await cache.get_response(
         request,
         resource=Resource.TENSION,
-        key=_get_current_minute(context),
+        # updated_at advances each minute without a new resource version.
+        key=context.get_current_minute(),
         load_body=service.get_overview,
     )
 
@@ -37,11 +36,6 @@ async def get_tension_pair(
     return await cache.get_response(
         request,
         resource=Resource.TENSION,
-        key=(pair_id, _get_current_minute(context)),
+        key=(pair_id, context.get_current_minute()),
         load_body=partial(service.get_pair_detail, pair_id=pair_id),
     )
-
-
-def _get_current_minute(context: Context) -> datetime:
-    """Part of each cache key, because updated_at advances without a new resource version."""
-    return context.get_time().replace(second=0, microsecond=0)

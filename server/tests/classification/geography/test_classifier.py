@@ -1,12 +1,12 @@
 import pytest
-from hypothesis import given, seed, settings
+from hypothesis import given, settings
 from hypothesis import strategies as st
 
 from watchfloor.classification.geography import Geography, Location, classify_geography
 from watchfloor.classification.geography.gazetteer import load_gazetteer
 
 
-def classify(title, summary=""):
+def classify_item(title, summary=""):
     return classify_geography(title=title, summary=summary)
 
 
@@ -14,7 +14,7 @@ def classify(title, summary=""):
     "name", ["Côte d'Ivoire", "Cote d’Ivoire", "Co\u0302te d'Ivoire", "Ivory Coast"]
 )
 def test_spelling_variants_give_one_country(name):
-    assert classify(f"{name} holds election").countries == ("CI",)
+    assert classify_item(f"{name} holds election").countries == ("CI",)
 
 
 @pytest.mark.parametrize(
@@ -34,7 +34,7 @@ def test_spelling_variants_give_one_country(name):
     ],
 )
 def test_name_inside_a_word_or_a_longer_name_is_not_matched(title, expected):
-    assert classify(title).countries == expected
+    assert classify_item(title).countries == expected
 
 
 @pytest.mark.parametrize(
@@ -52,7 +52,7 @@ def test_name_inside_a_word_or_a_longer_name_is_not_matched(title, expected):
     ],
 )
 def test_ambiguous_name_is_resolved_from_context(title, expected):
-    assert classify(title).countries == expected
+    assert classify_item(title).countries == expected
 
 
 @pytest.mark.parametrize(
@@ -69,32 +69,32 @@ def test_ambiguous_name_is_resolved_from_context(title, expected):
     ],
 )
 def test_title_without_a_geographic_name_is_untagged(title):
-    assert classify(title) == Geography(region=None, countries=(), location=None)
+    assert classify_item(title) == Geography(region=None, countries=(), location=None)
 
 
 def test_leaders_armed_groups_and_demonyms_name_their_countries_once():
-    geography = classify("Putin hosts Houthis", "Iranians and Russian officials attended.")
+    geography = classify_item("Putin hosts Houthis", "Iranians and Russian officials attended.")
     assert geography.countries == ("RU", "YE", "IR")
 
 
 def test_leader_sets_no_location():
-    assert classify("Zelensky names new minister").location is None
+    assert classify_item("Zelensky names new minister").location is None
 
 
 def test_city_gives_its_region_and_country():
-    assert classify("Shelling kills 60 in Omdurman") == Geography(
+    assert classify_item("Shelling kills 60 in Omdurman") == Geography(
         "africa", ("SD",), Location("Omdurman", 15.64, 32.48, "city", "SD")
     )
 
 
 @pytest.mark.parametrize("title", ["Clashes in Mali", "New clashes in northern Mali"])
 def test_country_has_one_country_level_location(title):
-    assert classify(title).location == Location("Mali", 14.46, -4.92, "country", "ML")
+    assert classify_item(title).location == Location("Mali", 14.46, -4.92, "country", "ML")
 
 
 @pytest.mark.parametrize("name", ["Crimea", "Sevastopol", "Simferopol"])
 def test_crimea_is_in_ukraine(name):
-    assert classify(f"Explosions in {name}").countries == ("UA",)
+    assert classify_item(f"Explosions in {name}").countries == ("UA",)
 
 
 @pytest.mark.parametrize(
@@ -112,35 +112,35 @@ def test_crimea_is_in_ukraine(name):
     ],
 )
 def test_country_belongs_to_its_region(name, expected):
-    assert classify(f"{name} holds election").region == expected
+    assert classify_item(f"{name} holds election").region == expected
 
 
 def test_event_location_outranks_the_agent():
-    assert classify("Russia opens naval base in Sudan").region == "africa"
+    assert classify_item("Russia opens naval base in Sudan").region == "africa"
 
 
 def test_title_outranks_summary():
-    assert classify("Kenya raises rates", "Japan did the same.").region == "africa"
+    assert classify_item("Kenya raises rates", "Japan did the same.").region == "africa"
 
 
 def test_united_states_yields_the_region_to_the_other_party():
-    assert classify("U.S. and Iran resume talks, Trump says").region == "middle_east"
+    assert classify_item("U.S. and Iran resume talks, Trump says").region == "middle_east"
 
 
 def test_capital_used_for_its_government_gives_a_country_level_location():
-    assert classify("Tehran rejects offer").location.precision == "country"
+    assert classify_item("Tehran rejects offer").location.precision == "country"
 
 
 def test_attacker_is_not_the_location():
-    assert classify("Russia launches 500 drones overnight").location is None
+    assert classify_item("Russia launches 500 drones overnight").location is None
 
 
 def test_united_states_without_a_locative_is_not_the_location():
-    assert classify("Six die after US boat strike").location is None
+    assert classify_item("Six die after US boat strike").location is None
 
 
 def test_town_outside_the_named_countries_is_ignored():
-    assert classify("Canadian police make arrest in Peterborough").countries == ("CA",)
+    assert classify_item("Canadian police make arrest in Peterborough").countries == ("CA",)
 
 
 @pytest.mark.parametrize(
@@ -159,12 +159,12 @@ def test_town_outside_the_named_countries_is_ignored():
     ],
 )
 def test_location_is_the_most_specific_place_of_the_event(title, expected):
-    location = classify(title).location
+    location = classify_item(title).location
     assert (location.name, location.precision) == expected
 
 
 def test_summary_refines_the_location_of_the_title():
-    geography = classify("Nine killed in Ukraine", "Flats were hit in the city of Ternopil.")
+    geography = classify_item("Nine killed in Ukraine", "Flats were hit in the city of Ternopil.")
     assert geography.location.name == "Ternopil"
 
 
@@ -176,11 +176,10 @@ FRAGMENTS = (
 TEXTS = st.lists(FRAGMENTS, max_size=8).map(" ".join)
 
 
-@seed(1)
-@settings(max_examples=200, deadline=None, database=None)
+@settings(max_examples=200)
 @given(title=TEXTS, summary=TEXTS)
 def test_region_countries_and_location_agree_for_any_text(title, summary):
-    geography = classify(title, summary)
+    geography = classify_item(title, summary)
 
     assert len(set(geography.countries)) == len(geography.countries)
     if geography.region is None:

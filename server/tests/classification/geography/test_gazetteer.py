@@ -1,7 +1,7 @@
 from collections import Counter
 
 from watchfloor.classification.geography.gazetteer import GAZETTEER_DIRECTORY, load_gazetteer
-from watchfloor.classification.tokens import tokenize
+from watchfloor.classification.tokens import tokenize_text
 from watchfloor.data_files import read_csv, read_toml
 
 
@@ -22,7 +22,7 @@ def test_curated_names_are_defined_once():
     ]
     for table in read_toml(GAZETTEER_DIRECTORY / "terms.toml").values():
         names += [name for group in table.values() for name in group]
-    name_counts = Counter(tokenize(name).words for name in names)
+    name_counts = Counter(tokenize_text(name).words for name in names)
     assert [words for words, count in name_counts.items() if count > 1] == []
 
 

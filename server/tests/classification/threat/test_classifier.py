@@ -1,9 +1,9 @@
 import pytest
-from hypothesis import given, seed, settings
+from hypothesis import given
 from hypothesis import strategies as st
 
 from watchfloor.classification.threat import classify_threat
-from watchfloor.classification.tokens import tokenize
+from watchfloor.classification.tokens import tokenize_text
 
 CORE_PHRASES_IN_ANY_TEXT = [
     ("missile strike", "critical"),
@@ -173,18 +173,19 @@ def test_keywords_are_the_matched_words_in_text_order():
     assert rating.keywords == ["30 killed", "drone attack"]
 
 
-@seed(1)
-@settings(deadline=None, database=None)
 @given(title=TEXTS, summary=TEXTS)
 def test_every_keyword_occurs_in_the_item(title, summary):
     rating = classify_threat(title=title, summary=summary)
-    text = " ".join(tokenize(title).words + tokenize(summary).words)
+    text = " ".join(tokenize_text(title).words + tokenize_text(summary).words)
+    assert all(" ".join(tokenize_text(keyword).words) in text for keyword in rating.keywords)
+
+
+@given(title=TEXTS, summary=TEXTS)
+def test_only_a_low_item_has_no_keywords(title, summary):
+    rating = classify_threat(title=title, summary=summary)
     assert (rating.threat == "low") == (rating.keywords == [])
-    assert all(" ".join(tokenize(keyword).words) in text for keyword in rating.keywords)
 
 
-@seed(1)
-@settings(deadline=None, database=None)
 @given(prefix=TEXTS, suffix=TEXTS)
 def test_no_context_lowers_a_missile_strike(prefix, suffix):
     assert get_threat(f"{prefix} missile strike {suffix}") == "critical"

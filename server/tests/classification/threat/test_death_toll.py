@@ -1,11 +1,11 @@
 import pytest
 
 from watchfloor.classification.threat.death_toll import find_death_tolls
-from watchfloor.classification.tokens import tokenize
+from watchfloor.classification.tokens import tokenize_text
 
 
 def find_death_counts(text):
-    return [match.value.death_count for match in find_death_tolls(tokenize(text).words)]
+    return [match.value.death_count for match in find_death_tolls(tokenize_text(text).words)]
 
 
 @pytest.mark.parametrize(

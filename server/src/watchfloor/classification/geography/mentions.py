@@ -6,10 +6,10 @@ from watchfloor.classification.geography.gazetteer import (
     load_gazetteer,
 )
 from watchfloor.classification.geography.mention_scoring import Mention, Role, score_mention
-from watchfloor.classification.tokens import Tokens, tokenize
+from watchfloor.classification.tokens import Tokens, tokenize_text
 from watchfloor.data_files import read_toml
 
-_SENSES = read_toml(GAZETTEER_DIRECTORY / "senses.toml")
+_SENSES: dict[str, dict[str, list[str]]] = read_toml(GAZETTEER_DIRECTORY / "senses.toml")
 _WORDS = {
     key: frozenset(words)
     for key, words in read_toml(GAZETTEER_DIRECTORY / "context.toml")["words"].items()
@@ -20,8 +20,8 @@ _NON_PLACE_KINDS = frozenset({EntryKind.ACTOR, EntryKind.HINT})
 def find_mentions(*, title: str, summary: str) -> list[Mention]:
     """Return the mentions of the title, then those of the summary, in text order."""
     # "US$5 billion" names a currency.
-    title_tokens = tokenize(title.replace("US$", "$"))
-    summary_tokens = tokenize(summary.replace("US$", "$"))
+    title_tokens = tokenize_text(title.replace("US$", "$"))
+    summary_tokens = tokenize_text(summary.replace("US$", "$"))
     item_words = title_tokens.words + summary_tokens.words
     mentions = _find_field_mentions(title_tokens, item_words, is_in_title=True)
     mentions += _find_field_mentions(summary_tokens, item_words, is_in_title=False)

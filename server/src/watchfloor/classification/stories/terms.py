@@ -3,7 +3,7 @@
 import re
 from functools import lru_cache
 
-from watchfloor.classification.tokens import tokenize
+from watchfloor.classification.tokens import tokenize_text
 
 TITLE_WEIGHT = 3.0
 SUMMARY_WEIGHT = 1.0
@@ -28,8 +28,8 @@ _SUFFIX = re.compile(r"(?<=\w{3})(?:ings?|ed|es|e|(?<!s)s)$")
 
 def compute_term_frequencies(*, title: str, summary: str) -> dict[str, float]:
     """Weight each stem once for the title and once for the summary."""
-    frequencies = dict.fromkeys(_list_stems(tokenize(title).words), TITLE_WEIGHT)
-    for stem in _list_stems(tokenize(summary).words[:MAX_SUMMARY_WORD_COUNT]):
+    frequencies = dict.fromkeys(_list_stems(tokenize_text(title).words), TITLE_WEIGHT)
+    for stem in _list_stems(tokenize_text(summary).words[:MAX_SUMMARY_WORD_COUNT]):
         frequencies[stem] = frequencies.get(stem, 0) + SUMMARY_WEIGHT
     return frequencies
 

@@ -8,7 +8,7 @@ from typing import NamedTuple
 from watchfloor.classification.phrases import PhraseMatch
 from watchfloor.classification.threat.death_toll import find_death_tolls
 from watchfloor.classification.threat.rules import Condition, Rule, Scope, Term, load_rule_set
-from watchfloor.classification.tokens import SENTENCE_BREAK, tokenize
+from watchfloor.classification.tokens import SENTENCE_BREAK, tokenize_text
 from watchfloor.enums import Threat
 
 EXCEPTION_GROUP = "exception"
@@ -31,8 +31,8 @@ class ThreatRating(NamedTuple):
 
 def classify_threat(*, title: str, summary: str) -> ThreatRating:
     """Return the highest level of any matching rule, or Low if no rule matches."""
-    title_words = tokenize(title).words
-    words = (*title_words, SENTENCE_BREAK, *tokenize(summary).words)
+    title_words = tokenize_text(title).words
+    words = (*title_words, SENTENCE_BREAK, *tokenize_text(summary).words)
     matches = _find_terms(words)
     groups = frozenset[str]().union(*[match.value.groups for match in matches])
     if candidate_rules := _select_candidate_rules(groups):

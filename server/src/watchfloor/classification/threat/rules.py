@@ -8,7 +8,7 @@ from pathlib import Path
 from typing import Any, NamedTuple
 
 from watchfloor.classification.phrases import PhraseIndex
-from watchfloor.classification.tokens import tokenize
+from watchfloor.classification.tokens import tokenize_text
 from watchfloor.data_files import read_toml
 from watchfloor.enums import THREAT_RANK, Threat
 
@@ -89,7 +89,7 @@ def _build_term_index(patterns_by_group: dict[str, list[str]]) -> PhraseIndex[Te
             phrase for pattern in patterns for phrase in _expand_pattern(pattern, phrases_by_group)
         ]
         for phrase in phrases_by_group[group]:
-            terms.setdefault(tokenize(phrase).words, Term((phrase,), set())).groups.add(group)
+            terms.setdefault(tokenize_text(phrase).words, Term((phrase,), set())).groups.add(group)
     return PhraseIndex((term.keywords[0], term) for term in terms.values())
 
 

@@ -4,9 +4,8 @@ from datetime import datetime, timedelta
 from random import Random
 
 from dev.sample_data.history import build_history_items
-from dev.sample_data.item import SampleItem, build_slug, load_data_file, render_template
-
-__all__ = ["SampleItem", "build_sample_items", "build_ticker_item"]
+from dev.sample_data.item import SampleItem
+from dev.sample_data.templates import build_slug, load_data_file, render_template
 
 
 def build_sample_items(now: datetime) -> list[SampleItem]:
