@@ -17,7 +17,7 @@ DELIMITERS = ",;\t"
 MAX_HEADER_ROW_NUMBER = 20
 MAX_HEADER_LENGTH = 10_000
 
-Definition = TypeVar("Definition", bound=SourceDefinition | StreamDefinition)
+Definition = TypeVar("Definition", SourceDefinition, StreamDefinition)
 
 
 @dataclass(frozen=True)
