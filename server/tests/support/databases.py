@@ -33,7 +33,10 @@ def sqlite_url(sqlite_template_path, tmp_path):
 def postgresql_engine():
     """Create one database for this pytest process, so that xdist workers are isolated."""
     name = f"watchfloor_test_{uuid.uuid4().hex}"
-    admin_engine = create_engine(POSTGRESQL_URL, isolation_level="AUTOCOMMIT")
+    # A cluster created without a locale is SQL_ASCII, for which the driver returns text as bytes.
+    admin_engine = create_engine(
+        POSTGRESQL_URL, client_encoding="utf8", isolation_level="AUTOCOMMIT"
+    )
     engine = create_engine(make_url(POSTGRESQL_URL).set(database=name))
     with admin_engine.connect() as connection:
         connection.exec_driver_sql(f"CREATE DATABASE {name} TEMPLATE template0 ENCODING 'UTF8'")
