@@ -1,4 +1,6 @@
+import asyncio
 import json
+from dataclasses import replace
 
 import pytest
 
@@ -90,6 +92,17 @@ def test_failed_refresh_keeps_stored_quakes(
 ):
     relay_events(build_event())
     network.set_response(context.settings.quake_feed_url, body, status_code=status_code)
+
+    refresh_quakes(context)
+
+    assert len(client.get("/quakes").json()["items"]) == 1
+
+
+def test_timeout_keeps_stored_quakes(relay_events, context, network, client):
+    relay_events(build_event())
+    network.handlers_by_url[context.settings.quake_feed_url] = lambda _: asyncio.Event().wait()
+    fetcher = network.create_fetcher(timeout_seconds=0.01)
+    context.dependencies = replace(context.dependencies, fetcher=fetcher)
 
     refresh_quakes(context)
 
