@@ -8,7 +8,9 @@ from dataclasses import replace
 
 import hypothesis
 import pytest
+import structlog
 from fastapi.testclient import TestClient
+from structlog.dev import ConsoleRenderer, plain_traceback
 
 from tests.support.fakes import FakeClock, FakeNetwork, FakeTaskQueue
 from watchfloor.app import create_app
@@ -29,6 +31,12 @@ def unset_setting_variables():
         for name in Settings.model_fields:
             monkeypatch.delenv(name.upper(), raising=False)
         yield
+
+
+@pytest.fixture(autouse=True)
+def configure_plain_logging():
+    """structlog's default renderer takes seconds to print the locals of one traceback."""
+    structlog.configure(processors=[ConsoleRenderer(exception_formatter=plain_traceback)])
 
 
 @pytest.fixture

@@ -4,9 +4,9 @@ from collections.abc import Callable, Mapping
 from dataclasses import dataclass
 from datetime import UTC, datetime
 
+from watchfloor.alerts.providers.senders import create_push_senders
 from watchfloor.alerts.push import PushSender
 from watchfloor.alerts.schemas import PushProvider
-from watchfloor.alerts.senders import create_push_senders
 from watchfloor.billing.app_store import AppStoreVerifier
 from watchfloor.billing.google_play import GooglePlayClient, create_google_play_client
 from watchfloor.broker import CeleryTaskQueue, TaskQueue

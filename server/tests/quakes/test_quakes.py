@@ -67,6 +67,12 @@ def test_changed_id_leaves_no_duplicate(relay_events):
     assert [quake["id"] for quake in relay_events(build_event("reviewed"))] == ["reviewed"]
 
 
+def test_quake_is_listed_for_seven_days(relay_events, clock):
+    clock.advance_time(days=7)
+
+    assert [quake["id"] for quake in relay_events(build_event())] == ["q1"]
+
+
 def test_quake_expires_after_seven_days_without_a_refresh(relay_events, client, clock):
     relay_events(build_event())
     clock.advance_time(days=7, minutes=1)

@@ -35,6 +35,7 @@ async def drain_outbox(context: Context) -> None:
 
 
 def _lease_next_batch(context: Context, providers: set[PushProvider]) -> list[LeasedPush]:
+    """Skip each batch whose rows are all obsolete. Return an empty list if no row is due."""
     while True:
         with context.database.begin_write() as session:
             pushes = lease_pushes(session, providers=providers, now=context.get_time())

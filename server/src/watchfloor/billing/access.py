@@ -48,7 +48,7 @@ def load_active_subscription(
 ActiveSubscription = Annotated[SubscriptionRecord | None, Depends(load_active_subscription)]
 
 
-async def check_pro(subscription: ActiveSubscription) -> bool:
+async def has_pro_access(subscription: ActiveSubscription) -> bool:
     return subscription is not None
 
 
@@ -61,5 +61,5 @@ async def require_pro(subscription: ActiveSubscription) -> int:
     return subscription.id
 
 
-IsPro = Annotated[bool, Depends(check_pro)]
+IsPro = Annotated[bool, Depends(has_pro_access)]
 ProSubscriptionId = Annotated[int, Depends(require_pro)]

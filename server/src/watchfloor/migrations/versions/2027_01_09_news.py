@@ -6,6 +6,10 @@ from alembic import op
 revision = "news"
 down_revision = None
 
+SEARCH_COLUMNS = ("search_text", "region", "threat", "countries")
+# A prefix of any other length reads all of its matches before it returns the first.
+PREFIX_LENGTHS = "1 2 3 4 5 6 7 8 9 10 11 12"
+
 
 def upgrade() -> None:
     op.create_table(
@@ -119,22 +123,23 @@ def create_search_index() -> None:
         )
         return
 
+    names, new_values, old_values = (
+        ", ".join(prefix + name for name in SEARCH_COLUMNS) for prefix in ("", "new.", "old.")
+    )
     # search_text is already normalised, so the tokenizer only has to split on spaces.
     op.execute(
-        "CREATE VIRTUAL TABLE news_search USING fts5(search_text, content='news_items', "
-        "content_rowid='sort_key', tokenize='ascii', prefix='1 2 3 4')"
+        f"CREATE VIRTUAL TABLE news_search USING fts5({names}, content='news_items', "
+        f"content_rowid='sort_key', tokenize='ascii', prefix='{PREFIX_LENGTHS}')"
     )
     # A batch operation that recreates news_items drops these triggers and must create them again.
-    insert_row = (
-        "INSERT INTO news_search (rowid, search_text) VALUES (new.sort_key, new.search_text);"
-    )
+    insert_row = f"INSERT INTO news_search (rowid, {names}) VALUES (new.sort_key, {new_values});"
     delete_row = (
-        "INSERT INTO news_search (news_search, rowid, search_text) "
-        "VALUES ('delete', old.sort_key, old.search_text);"
+        f"INSERT INTO news_search (news_search, rowid, {names}) "
+        f"VALUES ('delete', old.sort_key, {old_values});"
     )
     for name, event, body in [
         ("news_search_insert", "INSERT", insert_row),
         ("news_search_delete", "DELETE", delete_row),
-        ("news_search_update", "UPDATE OF search_text", delete_row + insert_row),
+        ("news_search_update", f"UPDATE OF {names}", delete_row + insert_row),
     ]:
         op.execute(f"CREATE TRIGGER {name} AFTER {event} ON news_items BEGIN {body} END")

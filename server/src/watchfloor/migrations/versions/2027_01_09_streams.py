@@ -4,7 +4,7 @@ import sqlalchemy as sa
 from alembic import op
 
 revision = "streams"
-down_revision = "search_filters"
+down_revision = "reports"
 
 
 def upgrade() -> None:

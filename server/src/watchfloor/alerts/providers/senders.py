@@ -2,8 +2,8 @@
 
 import httpx
 
-from watchfloor.alerts.apns import ApnsJwtProvider, ApnsSender
-from watchfloor.alerts.fcm import FCM_SCOPE, FcmSender
+from watchfloor.alerts.providers.apns import ApnsJwtProvider, ApnsSender
+from watchfloor.alerts.providers.fcm import FCM_SCOPE, FcmSender
 from watchfloor.alerts.push import PushSender
 from watchfloor.alerts.schemas import PushProvider
 from watchfloor.billing.purchases import APPLICATION_ID

@@ -7,8 +7,8 @@ from structlog.testing import capture_logs
 from tests.alerts.fake_provider import DISCONNECT, NO_RESPONSE
 from tests.support.google_oauth import FakeGoogleOAuth, create_service_account
 from watchfloor.alerts import dispatcher
-from watchfloor.alerts.fcm import FCM_SCOPE, FcmSender
 from watchfloor.alerts.models import CredentialRejectionRecord, DeliveryRecord, PushTokenRecord
+from watchfloor.alerts.providers.fcm import FCM_SCOPE, FcmSender
 from watchfloor.alerts.schemas import PushProvider
 from watchfloor.google_oauth import AccessTokenProvider
 
