@@ -3,10 +3,10 @@ import { execFileSync } from 'node:child_process';
 
 import type { FeatureCollection } from 'geojson';
 
-import { projectPosition } from '@/screens/map/geometry/mercator';
 import { buildSceneIndex, computeScene } from '@/screens/map/geometry/scene';
 import { MAX_ZOOM, MIN_ZOOM } from '@/screens/map/geometry/viewport';
 import { isPointItem, type MapItem, type PointItem } from '@/screens/map/mapItems';
+import { projectPosition } from '@/utils/mercator';
 
 const SCREEN_SIZE = { width: 390, height: 844 };
 // A busy week of quakes, and the server's limits for the other two.

@@ -1,7 +1,7 @@
 import type { CatalogFeature, FeatureBundle } from '@/api/features';
 import type { Quake } from '@/api/quakes';
 import type { Schemas } from '@/api/types';
-import type { Position } from '@/screens/map/geometry/mercator';
+import type { Position } from '@/utils/mercator';
 
 function buildCommonFields(name: string, proOnly: boolean) {
   return {

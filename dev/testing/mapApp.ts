@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { CatalogFeature } from '@/api/features';
-import type { Position } from '@/screens/map/geometry/mercator';
+import type { Position } from '@/utils/mercator';
 
 import { grantPro } from './billingFixtures';
 import { createTestApp, type TestApp } from './createTestApp';

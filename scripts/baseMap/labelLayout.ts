@@ -1,7 +1,9 @@
 import { createCanvas } from '@napi-rs/canvas';
 
+import { getWorldSize } from '@/utils/mercator';
+
 import { applyLabelStyle, isSettlement, type Label } from './labelStyles';
-import { createProjection, getWorldSize, projectPosition, type Point } from './projection';
+import { createProjection, projectPosition, type Point } from './projection';
 
 /** A rectangle, given by its centre. */
 interface Box extends Point {

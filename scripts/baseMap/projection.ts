@@ -1,17 +1,12 @@
 import { geoMercator, geoPath, type GeoPermissibleObjects, type GeoProjection } from 'd3-geo';
 
-import type { LonLat } from './geography';
+import { getWorldSize } from '@/utils/mercator';
 
-/** The size of a tile on screen at its own zoom. Every drawing size is in these points. */
-export const TILE_SIZE_POINTS = 256;
+import type { LonLat } from './geography';
 
 export interface Point {
   x: number;
   y: number;
-}
-
-export function getWorldSize(zoom: number): number {
-  return TILE_SIZE_POINTS * 2 ** zoom;
 }
 
 /** Web Mercator, without great-circle resampling, so that a border on a parallel stays straight. */

@@ -1,11 +1,12 @@
 import { createCanvas } from '@napi-rs/canvas';
 
+import { TILE_SIZE_POINTS } from '@/utils/mercator';
 import { TILE_SIZE_PIXELS } from '@/utils/tilePack';
 
 import { drawMap, type MapScene } from './drawMap';
 import { createPngEncoder } from './encodePng';
 import type { Tile } from './encodeTilePack';
-import { TILE_SIZE_POINTS, type Point } from './projection';
+import type { Point } from './projection';
 import { createPngPalette, type TileColors } from './tileColors';
 
 // Each drawing scans the whole world's geometry, so one canvas holds up to 8 x 8 tiles.

@@ -1,4 +1,3 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 
 import { fetchNewsItem } from '@/api/news';
@@ -8,7 +7,7 @@ import { useServices } from '@/services/appServices';
 import { useCachedNews } from './useCachedNews';
 import { useSavedItems } from './useSavedItems';
 
-function getNewsItemKey(newsId: string): string[] {
+export function getNewsItemKey(newsId: string): string[] {
   return ['news', 'item', newsId];
 }
 
@@ -30,15 +29,4 @@ export function useNewsItem(newsId: string): NewsItemResult {
   const snapshot = savedItem?.kind === 'news' ? savedItem.snapshot : undefined;
 
   return { item: data ?? cachedItem ?? snapshot, error, refetch };
-}
-
-/** Returns a function that opens the article screen, which shows `item` without a request. */
-export function useOpenArticle(): (item: NewsItem) => void {
-  const navigation = useNavigation();
-  const { queryClient } = useServices();
-
-  return (item) => {
-    queryClient.setQueryData(getNewsItemKey(item.id), item);
-    navigation.dispatch(StackActions.push('Article', { newsId: item.id }));
-  };
 }

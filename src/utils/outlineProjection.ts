@@ -1,5 +1,7 @@
 import type { LatLng } from '@/device/mapPrimitives.types';
 
+import { projectPosition } from './mercator';
+
 /** The width of the world in the Mercator units that country outlines are stored in. */
 export const OUTLINE_WORLD_SIZE = 14_400;
 
@@ -21,9 +23,6 @@ export interface CountryOutline {
 }
 
 export function projectToOutline({ latitude, longitude }: LatLng): Point {
-  const mercatorY = Math.asinh(Math.tan((latitude * Math.PI) / 180));
-  return {
-    x: (0.5 + longitude / 360) * OUTLINE_WORLD_SIZE,
-    y: (0.5 - mercatorY / (2 * Math.PI)) * OUTLINE_WORLD_SIZE,
-  };
+  const { x, y } = projectPosition([longitude, latitude]);
+  return { x: x * OUTLINE_WORLD_SIZE, y: y * OUTLINE_WORLD_SIZE };
 }

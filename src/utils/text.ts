@@ -16,10 +16,14 @@ export function splitSearchWords(text: string): string[] {
   return foldedText.match(/[\p{L}\p{N}]+/gu) ?? [];
 }
 
+/** True when each of `prefixes` starts one of `words`. */
+export function matchesPrefixes(words: string[], prefixes: string[]): boolean {
+  return prefixes.every((prefix) => words.some((word) => word.startsWith(prefix)));
+}
+
 /** True when every word of `query` starts a word of `text`. An empty query matches any text. */
 export function matchesSearch(text: string, query: string): boolean {
-  const words = splitSearchWords(text);
-  return splitSearchWords(query).every((prefix) => words.some((word) => word.startsWith(prefix)));
+  return matchesPrefixes(splitSearchWords(text), splitSearchWords(query));
 }
 
 /** True when the words of `phrase` occur in `text` whole and in sequence. */

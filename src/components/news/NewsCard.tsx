@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { NewsItem } from '@/api/types';
-import { useOpenArticle } from '@/hooks/useNewsItem';
 import { useNow } from '@/hooks/useNow';
+import { useOpenArticle } from '@/hooks/useOpenArticle';
 import { useIsRead } from '@/stores/readingStore';
 import { spacing } from '@/theme';
 import { joinSentences } from '@/utils/text';

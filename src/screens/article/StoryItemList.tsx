@@ -8,7 +8,7 @@ import { RowGroup } from '@/components/rows/RowGroup';
 import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { useOpenArticle } from '@/hooks/useNewsItem';
+import { useOpenArticle } from '@/hooks/useOpenArticle';
 import { spacing } from '@/theme';
 import { joinSentences } from '@/utils/text';
 import { formatUtcTime } from '@/utils/time';

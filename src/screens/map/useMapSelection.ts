@@ -1,10 +1,10 @@
 import { useState } from 'react';
 
 import type { Region } from '@/api/types';
+import { projectPosition, type WorldPoint } from '@/utils/mercator';
 
 import type { CameraRequest } from './canvas/useCamera';
 import { createItemTarget, createRegionTarget } from './geometry/cameraTargets';
-import { projectPosition, type WorldPoint } from './geometry/mercator';
 import type { CameraTarget } from './geometry/viewport';
 import type { Feature, MapItem, StoryPin } from './mapItems';
 

@@ -5,8 +5,7 @@ import Svg, { Path } from 'react-native-svg';
 import { Icon, type IconName } from '@/components/Icon';
 import { StaticMap } from '@/components/StaticMap';
 import { type ColorName, createStyleHook, radii, useColors } from '@/theme';
-
-type Position = [longitude: number, latitude: number];
+import type { Position } from '@/utils/mercator';
 
 const CENTER = { latitude: 31, longitude: 40 };
 const LONGITUDE_SPAN = 58;

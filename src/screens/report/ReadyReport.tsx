@@ -11,7 +11,7 @@ import { ScreenScrollView } from '@/components/ScreenScrollView';
 import { Section } from '@/components/Section';
 import { Sheet } from '@/components/Sheet';
 import { StackHeader } from '@/components/StackHeader';
-import { useOpenArticle } from '@/hooks/useNewsItem';
+import { useOpenArticle } from '@/hooks/useOpenArticle';
 import { useSaveToggle } from '@/hooks/useSaveToggle';
 import { useShareText } from '@/hooks/useShareText';
 import { formatReportByline, formatReportText } from '@/utils/reports';

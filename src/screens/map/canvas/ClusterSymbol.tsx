@@ -11,7 +11,7 @@ import type { PointItem } from '../mapItems';
 const RING_WIDTH = 1.75;
 const SEGMENT_GAP = 1.5;
 
-export interface RingSegment {
+interface RingSegment {
   layer: Layer;
   /** The number of items in the preceding segments. */
   offset: number;

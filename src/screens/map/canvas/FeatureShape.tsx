@@ -1,11 +1,12 @@
 import { memo } from 'react';
+import { PixelRatio, Platform } from 'react-native';
 
 import { useDependencies } from '@/dependencies';
 import type { LatLng } from '@/device/mapPrimitives.types';
 import { applyOpacity } from '@/theme';
 import { useLayerColors } from '@/theme/layerColors';
+import type { Position } from '@/utils/mercator';
 
-import type { Position } from '../geometry/mercator';
 import type { ShapeFeature } from '../mapItems';
 
 const SHAPE_STYLES = {
@@ -16,9 +17,11 @@ const SHAPE_STYLES = {
   selected: { width: 2.5, lineOpacity: 1, outlineOpacity: 1, fillOpacity: 0.22 },
 };
 const INTENSITY_OPACITIES = { high: 1, medium: 0.6, low: 0.45 };
-const INACTIVE_DASH_PATTERN = [6, 4];
+// Android reads a dash pattern in pixels instead of points.
+const DASH_SCALE = Platform.OS === 'android' ? PixelRatio.get() : 1;
+const INACTIVE_DASH_PATTERN = [6 * DASH_SCALE, 4 * DASH_SCALE];
 
-export type ShapeVariant = keyof typeof SHAPE_STYLES;
+type ShapeVariant = keyof typeof SHAPE_STYLES;
 
 function convertPath(path: Position[]): LatLng[] {
   return path.map(([longitude, latitude]) => ({ latitude, longitude }));

@@ -5,13 +5,13 @@ import { Platform, StyleSheet } from 'react-native';
 import { useDependencies } from '@/dependencies';
 import type { MapPressEvent, MapViewProps } from '@/device/mapPrimitives.types';
 import { useColors, useThemeName } from '@/theme';
+import { computeBounds, projectPosition, type WorldPoint } from '@/utils/mercator';
 import { MAX_TILE_ZOOM, TILE_SIZE_PIXELS } from '@/utils/tilePack';
 
 import { FeatureShape } from './FeatureShape';
 import { SceneMarkers } from './SceneMarkers';
 import { type CameraRequest, useCamera } from './useCamera';
 import { resolveTap } from '../geometry/hitTest';
-import { computeBounds, projectPosition, type WorldPoint } from '../geometry/mercator';
 import { buildSceneIndex, computeScene } from '../geometry/scene';
 import { type Insets, MAX_ZOOM, MIN_ZOOM, type Size } from '../geometry/viewport';
 import { type Feature, isPointItem, type MapItem, type StoryPin } from '../mapItems';

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
+import { projectPosition, type WorldPoint } from '@/utils/mercator';
 import { joinSentences } from '@/utils/text';
 
 import { ClusterSymbol, listRingSegments } from './ClusterSymbol';
 import { PointSymbol } from './PointSymbol';
 import { ViewMarker } from './ViewMarker';
 import type { MapMarker, MarkerKind } from '../geometry/clustering';
-import { projectPosition, type WorldPoint } from '../geometry/mercator';
 import { getTypeLabel } from '../itemLabels';
 import type { PointItem } from '../mapItems';
 

@@ -3,8 +3,7 @@ import { View } from 'react-native';
 
 import { useDependencies } from '@/dependencies';
 import type { MarkerProps } from '@/device/mapPrimitives.types';
-
-import { unprojectPoint, type WorldPoint } from '../geometry/mercator';
+import { unprojectPoint, type WorldPoint } from '@/utils/mercator';
 
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 /** Android redraws a marker's bitmap while it tracks changes, so tracking ends after the mount. */

@@ -1,14 +1,16 @@
 import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
+import { Platform } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import type { MapViewHandle, MapViewProps } from '@/device/mapPrimitives.types';
+import type { MapViewHandle, MapViewProps, Region } from '@/device/mapPrimitives.types';
+import { projectPosition } from '@/utils/mercator';
 
-import { projectPosition } from '../geometry/mercator';
 import {
   type Camera,
   type CameraTarget,
   convertCameraToRegion,
   convertRegionToCamera,
+  correctMeanLatitude,
   type Insets,
   resolveCameraTarget,
   type Size,
@@ -53,6 +55,11 @@ export function useCamera(
     mapRef.current?.animateToRegion(region, durationMs);
   }
 
+  function handleRegionChange(nativeRegion: Region): void {
+    const region = Platform.OS === 'android' ? correctMeanLatitude(nativeRegion) : nativeRegion;
+    setCamera(convertRegionToCamera(region, size.width, insets.bottom));
+  }
+
   const handleRequest = useEffectEvent(moveCamera);
   useEffect(() => {
     if (isMapReady && request) handleRequest(request);
@@ -68,8 +75,7 @@ export function useCamera(
       // Keeps the map provider's logo and legal link above the headline card.
       mapPadding: { top: 0, right: 0, bottom: insets.bottom, left: 0 },
       onMapReady: () => setIsMapReady(true),
-      onRegionChangeComplete: (region) =>
-        setCamera(convertRegionToCamera(region, size.width, insets.bottom)),
+      onRegionChangeComplete: handleRegionChange,
     },
   };
 }

@@ -11,7 +11,7 @@ type FactValues = Partial<Record<FactName, string | number | null>>;
 /** These are sentences or lists, and take a whole line. */
 const LONG_FACTS: FactName[] = ['aliases', 'attribution', 'landings', 'parties', 'targets'];
 
-export interface Fact {
+interface Fact {
   label: string;
   value: string;
   isLong: boolean;

@@ -1,9 +1,9 @@
 import { t } from 'i18next';
 
+import type { Position } from '@/utils/mercator';
 import { joinDetails } from '@/utils/text';
 import { formatUtcDate } from '@/utils/time';
 
-import type { Position } from '../geometry/mercator';
 import { type Feature, isPointItem } from '../mapItems';
 
 /** "26.57°N 56.25°E" */

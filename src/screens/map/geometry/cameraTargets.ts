@@ -1,6 +1,6 @@
 import type { Region } from '@/api/types';
+import { computeBounds, type Position, projectPosition } from '@/utils/mercator';
 
-import { computeBounds, type Position, projectPosition } from './mercator';
 import { projectGeometry } from './projectGeometry';
 import { type CameraTarget, MAX_ZOOM } from './viewport';
 import { isPointItem, type MapItem } from '../mapItems';

@@ -1,7 +1,8 @@
 import type { BBox } from 'geojson';
 import Supercluster from 'supercluster';
 
-import { type Position, projectPosition, type WorldPoint } from './mercator';
+import { type Position, projectPosition, type WorldPoint } from '@/utils/mercator';
+
 import { MAX_ZOOM } from './viewport';
 import type { PointItem } from '../mapItems';
 

@@ -1,3 +1,4 @@
+import { projectPosition } from '@/utils/mercator';
 import {
   buildBase,
   buildCable,
@@ -6,7 +7,6 @@ import {
 } from '@dev/testing/featureFixtures';
 
 import { resolveTap } from './hitTest';
-import { projectPosition } from './mercator';
 import { buildSceneIndex, computeScene } from './scene';
 
 // At this zoom, one degree at the equator is 11.4 points.
@@ -88,7 +88,7 @@ test('a line over an area lists both', () => {
   expect(listTappedNames(features, [15, 0])).toEqual(['Cable', 'Zone']);
 });
 
-test('a marker wins over the line under it', () => {
+test('a marker takes precedence over the line under it', () => {
   expect(
     listTappedNames([buildParallel('Cable', 0), buildBase('Base', [15, 0])], [15.5, 0]),
   ).toEqual(['Base']);

@@ -1,5 +1,6 @@
+import { getDistance, getOffset, getWorldSize, type WorldPoint } from '@/utils/mercator';
+
 import type { MapMarker } from './clustering';
-import { getDistance, getOffset, getWorldSize, type WorldPoint } from './mercator';
 import type { MapShape, Scene } from './scene';
 import type { MapItem } from '../mapItems';
 
@@ -9,7 +10,7 @@ const MARKER_RADIUS = 14;
 /** A line this much further from the tap than the nearest one is an equally likely target. */
 const LINE_AMBIGUITY = 6;
 
-export type TapResult =
+type TapResult =
   | { type: 'items'; items: MapItem[] }
   | { type: 'cluster'; point: WorldPoint; expansionZoom: number };
 

@@ -4,7 +4,8 @@ import {
   projectPosition,
   type WorldBounds,
   type WorldPoint,
-} from './mercator';
+} from '@/utils/mercator';
+
 import type { MapItem } from '../mapItems';
 
 export interface ProjectedGeometry {

@@ -1,6 +1,6 @@
+import { getDistance, getWorldSize, projectPosition } from '@/utils/mercator';
 import { buildBase, buildCable, buildQuake } from '@dev/testing/featureFixtures';
 
-import { getDistance, getWorldSize, projectPosition } from './mercator';
 import { projectGeometry } from './projectGeometry';
 import { buildSceneIndex, computeScene } from './scene';
 

@@ -1,19 +1,20 @@
 import type { BBox } from 'geojson';
 
 import {
+  doBoundsIntersect,
+  getOffset,
+  getWorldSize,
+  unprojectPoint,
+  type WorldBounds,
+} from '@/utils/mercator';
+
+import {
   buildClusterIndexes,
   type ClusterIndex,
   getClusterLevel,
   type MapMarker,
   queryMarkers,
 } from './clustering';
-import {
-  doBoundsIntersect,
-  getOffset,
-  getWorldSize,
-  unprojectPoint,
-  type WorldBounds,
-} from './mercator';
 import { type ProjectedGeometry, projectGeometry } from './projectGeometry';
 import type { Viewport } from './viewport';
 import { isPointItem, type MapItem, type ShapeFeature } from '../mapItems';
@@ -29,7 +30,7 @@ export interface MapShape extends ProjectedGeometry {
   feature: ShapeFeature;
 }
 
-export interface SceneIndex {
+interface SceneIndex {
   clusterIndexes: ClusterIndex[];
   shapes: MapShape[];
 }

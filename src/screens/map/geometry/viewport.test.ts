@@ -1,5 +1,11 @@
-import { computeBounds, getWorldSize, projectPosition } from './mercator';
-import { convertCameraToRegion, convertRegionToCamera, resolveCameraTarget } from './viewport';
+import { computeBounds, getWorldSize, projectPosition } from '@/utils/mercator';
+
+import {
+  convertCameraToRegion,
+  convertRegionToCamera,
+  correctMeanLatitude,
+  resolveCameraTarget,
+} from './viewport';
 
 const VIEWPORT = { center: projectPosition([0, 0]), zoom: 4, width: 400, height: 800 };
 const INSETS = { top: 100, bottom: 400 };
@@ -22,6 +28,12 @@ test('the negative longitudeDelta of Android at the antimeridian gives the right
   const region = { latitude: 0, longitude: 180, latitudeDelta: 80, longitudeDelta: -315 };
 
   expect(convertRegionToCamera(region, 512, 0).zoom).toBe(4);
+});
+
+test('an Android region from the equator to 70°N is centred on 44.4°N', () => {
+  const region = { latitude: 35, longitude: 20, latitudeDelta: 70, longitudeDelta: 60 };
+
+  expect(correctMeanLatitude(region).latitude).toBeCloseTo(44.4, 1);
 });
 
 test('a point under the sheet moves to the middle of the uncovered area', () => {

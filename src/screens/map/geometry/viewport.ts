@@ -1,6 +1,4 @@
 import type { Region } from '@/device/mapPrimitives.types';
-import { MAX_TILE_ZOOM, MIN_TILE_ZOOM } from '@/utils/tilePack';
-
 import {
   getOffset,
   getWorldSize,
@@ -9,7 +7,8 @@ import {
   unprojectPoint,
   type WorldBounds,
   type WorldPoint,
-} from './mercator';
+} from '@/utils/mercator';
+import { MAX_TILE_ZOOM, MIN_TILE_ZOOM } from '@/utils/tilePack';
 
 export const MIN_ZOOM = MIN_TILE_ZOOM;
 export const MAX_ZOOM = MAX_TILE_ZOOM + 1;
@@ -40,6 +39,17 @@ export type CameraTarget =
 
 function translateY(point: WorldPoint, screenDistance: number, zoom: number): WorldPoint {
   return { x: point.x, y: point.y + screenDistance / getWorldSize(zoom) };
+}
+
+/**
+ * Android reports the mean of the north and south latitudes, which on a Mercator map is nearer the
+ * equator than the centre of the view. Returns `region` with the latitude of that centre.
+ */
+export function correctMeanLatitude(region: Region): Region {
+  const { latitude, latitudeDelta } = region;
+  const north = projectPosition([0, latitude + latitudeDelta / 2]);
+  const south = projectPosition([0, latitude - latitudeDelta / 2]);
+  return { ...region, latitude: unprojectPoint({ x: 0, y: (north.y + south.y) / 2 }).latitude };
 }
 
 /** A native region describes the part of the view above `bottomPadding`. */

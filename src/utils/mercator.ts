@@ -1,6 +1,7 @@
 import type { LatLng } from '@/device/mapPrimitives.types';
 
-const TILE_SIZE_POINTS = 256;
+/** The size of a tile on screen at its own zoom. */
+export const TILE_SIZE_POINTS = 256;
 
 export type Position = [longitude: number, latitude: number];
 

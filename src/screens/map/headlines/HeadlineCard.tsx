@@ -6,14 +6,14 @@ import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { ThreatBadge } from '@/components/ThreatBadge';
 import { Touchable } from '@/components/Touchable';
-import { useOpenArticle } from '@/hooks/useNewsItem';
 import { useNow } from '@/hooks/useNow';
+import { useOpenArticle } from '@/hooks/useOpenArticle';
 import { radii, sizes, spacing } from '@/theme';
 import { joinDetails, joinSentences } from '@/utils/text';
 import { formatAge } from '@/utils/time';
 
-import { getTypeLabel } from './itemLabels';
-import type { StoryPin } from './mapItems';
+import { getTypeLabel } from '../itemLabels';
+import type { StoryPin } from '../mapItems';
 
 /** With two lines of headline, at font scale 1. */
 export const HEADLINE_CARD_HEIGHT = 98;

@@ -8,8 +8,8 @@ import { ScreenList } from '@/components/ScreenList';
 import { SearchHeader } from '@/components/SearchHeader';
 import { useIsPro } from '@/hooks/useEntitlement';
 
-import { ItemRow } from './ItemRow';
-import type { Feature } from './mapItems';
+import { ItemRow } from '../ItemRow';
+import type { Feature } from '../mapItems';
 import { buildSearchIndex, searchFeatures } from './searchFeatures';
 
 interface SearchPanelProps {

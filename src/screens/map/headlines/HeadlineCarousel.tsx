@@ -13,7 +13,7 @@ import { useBottomInset } from '@/hooks/useBottomInset';
 import { spacing } from '@/theme';
 
 import { HeadlineCard } from './HeadlineCard';
-import type { StoryPin } from './mapItems';
+import type { StoryPin } from '../mapItems';
 
 /** A page within this many points of its resting offset counts as settled. */
 const SETTLED_TOLERANCE = 2;

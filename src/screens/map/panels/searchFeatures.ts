@@ -1,6 +1,6 @@
-import { splitSearchWords } from '@/utils/text';
+import { matchesPrefixes, splitSearchWords } from '@/utils/text';
 
-import type { Feature } from './mapItems';
+import type { Feature } from '../mapItems';
 
 /** One name or alias. Splitting every name at each keystroke would delay typing. */
 interface SearchEntry {
@@ -25,9 +25,7 @@ export function searchFeatures(searchIndex: SearchEntry[], query: string): Featu
   const queryWords = splitSearchWords(query);
   if (queryWords.length === 0) return [];
 
-  const prefixMatches = searchIndex.filter(({ words }) =>
-    queryWords.every((prefix) => words.some((word) => word.startsWith(prefix))),
-  );
+  const prefixMatches = searchIndex.filter(({ words }) => matchesPrefixes(words, queryWords));
   const wordMatches = prefixMatches.filter(({ words }) =>
     queryWords.every((word) => words.includes(word)),
   );

@@ -15,8 +15,8 @@ import { useIsPro } from '@/hooks/useEntitlement';
 import { toggleLayer, useLayerStore } from '@/stores/layerStore';
 import { spacing } from '@/theme';
 
-import type { FeatureCollection } from './data/useFeatures';
-import { LayerTile } from './LayerIcon';
+import type { FeatureCollection } from '../data/useFeatures';
+import { LayerTile } from '../LayerIcon';
 
 const FREE_LAYERS: Layer[] = ['conflict', 'base', 'chokepoint', 'quake'];
 const PRO_LAYERS: Layer[] = ['nuclear', 'pipeline', 'cable', 'cyber', 'movement', 'energy'];

@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent } from 'react';
 
 import { useNewsItem } from '@/hooks/useNewsItem';
 
-import { createStoryPin, type StoryPin } from './mapItems';
+import { createStoryPin, type StoryPin } from '../mapItems';
 
 interface LinkedStoryLoaderProps {
   newsId: string;

@@ -6,7 +6,7 @@ import { RowGroup } from '@/components/rows/RowGroup';
 import { Sheet } from '@/components/Sheet';
 import { joinDetails } from '@/utils/text';
 
-import type { MapItem } from './mapItems';
+import type { MapItem } from '../mapItems';
 
 interface RegionRowProps {
   region: Region;
