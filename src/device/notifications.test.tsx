@@ -92,8 +92,13 @@ test.each([
   });
 });
 
-test('requesting the permission creates the channels on Android', async () => {
-  await deviceNotifications.requestPermission();
-  const channelIds = ExpoNotifications.setNotificationChannelAsync.mock.calls.map(([id]) => id);
-  expect(channelIds).toEqual(Platform.select({ ios: [], android: ['critical', 'high'] }));
-});
+test.each(['requestPermission', 'getPushToken'])(
+  '%s creates the channels on Android',
+  async (method) => {
+    ExpoNotifications.setNotificationChannelAsync.mockClear();
+
+    await deviceNotifications[method]();
+    const channelIds = ExpoNotifications.setNotificationChannelAsync.mock.calls.map(([id]) => id);
+    expect(channelIds).toEqual(Platform.select({ ios: [], android: ['critical', 'high'] }));
+  },
+);

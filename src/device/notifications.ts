@@ -31,6 +31,8 @@ async function requestPermission(): Promise<boolean> {
 }
 
 async function getPushToken(): Promise<PushToken> {
+  // A restored backup turns alerts on without a call to requestPermission.
+  await createAndroidChannels();
   const token: string = (await ExpoNotifications.getDevicePushTokenAsync()).data;
   if (Platform.OS === 'android') return { provider: 'fcm', token };
   const environment = await getIosPushNotificationServiceEnvironmentAsync();

@@ -95,6 +95,12 @@ test('a changed time zone is sent on return from the background', async () => {
   expect(getSentPreferences(app).quietHours.timeZone).toBe('Asia/Tokyo');
 });
 
+test('turning alerts on registers the token once', async () => {
+  const app = await launchWithAlertsOn();
+
+  expect(app.server.listRequests('PUT /alerts/token')).toHaveLength(1);
+});
+
 test('a refreshed token is registered once', async () => {
   const app = await launchWithAlertsOn();
   const requestCount = app.server.listRequests('PUT /alerts/token').length;

@@ -12,12 +12,16 @@ export function usePushRegistration(): void {
   const { notifications } = useDependencies();
   const { installId, push } = useServices();
   const isOn = useAlertSettingsStore((state) => state.status === 'on');
-  const [refreshedToken, setRefreshedToken] = useState<string | null>(null);
+  const [latestToken, setLatestToken] = useState<string | null>(null);
 
-  useEffect(() => notifications.subscribeToToken(setRefreshedToken), [notifications]);
+  useEffect(() => notifications.subscribeToToken(setLatestToken), [notifications]);
 
-  const { isError } = useQuery({
-    queryKey: ['alerts', 'registration', installId, refreshedToken],
+  const {
+    data: registration,
+    isError,
+    refetch,
+  } = useQuery({
+    queryKey: ['alerts', 'registration'],
     async queryFn() {
       const token = await notifications.getPushToken();
       await push.register(installId, token);
@@ -29,6 +33,11 @@ export function usePushRegistration(): void {
     staleTime: ({ state }) => (state.status === 'success' ? 'static' : 0),
     refetchInterval: ({ state }) => state.status === 'error' && MINUTE_MS,
   });
+  useEffect(() => {
+    const hasTokenChanged = registration && latestToken && latestToken !== registration.token;
+    if (isOn && hasTokenChanged) void refetch();
+  }, [isOn, latestToken, refetch, registration]);
+
   const hasRegistrationError = isOn && isError;
 
   useEffect(() => useAlertSyncStore.setState({ hasRegistrationError }), [hasRegistrationError]);
