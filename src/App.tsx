@@ -6,9 +6,9 @@ import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { CrashScreen } from '@/components/CrashScreen';
-import { DialogHost } from '@/components/DialogHost';
-import { NoticeHost } from '@/components/NoticeHost';
+import { CrashScreen } from '@/components/feedback/CrashScreen';
+import { DialogHost } from '@/components/feedback/DialogHost';
+import { NoticeHost } from '@/components/feedback/NoticeHost';
 import { type AppDependencies, DependenciesContext } from '@/dependencies';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import { ServicesContext } from '@/services/appServices';

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { AppState, type AppStateStatus } from 'react-native';
 
 import { createTestApp, type TestApp } from './createTestApp';
+import { setAppState } from './setAppState';
 
 export const ALERT_CONTENT = {
   title: 'Critical · Europe',
@@ -33,10 +33,7 @@ export function getSentPreferences({ server }: TestApp) {
 }
 
 export async function returnFromBackground() {
-  for (const state of ['background', 'active'] satisfies AppStateStatus[]) {
-    AppState.currentState = state;
-    const { calls } = jest.mocked(AppState.addEventListener).mock;
-    await act(async () => calls.forEach(([, listener]) => listener(state)));
-  }
+  await setAppState('background');
+  await setAppState('active');
   await advanceTime();
 }

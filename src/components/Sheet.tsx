@@ -12,10 +12,10 @@ import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBackButton } from '@/hooks/useBackButton';
-import { useSafeBottom } from '@/hooks/useBottomInset';
+import { useSafeBottomInset } from '@/hooks/useBottomInset';
 import { createStyleHook, radii, spacing } from '@/theme';
 
-import { IconButton } from './IconButton';
+import { IconButton } from './buttons/IconButton';
 import { Text } from './Text';
 
 export function SheetBackground({ style }: BottomSheetBackgroundProps) {
@@ -53,7 +53,7 @@ export function Sheet({ title, isOpen, onClose, children }: SheetProps) {
   const styles = useStyles();
   const navigation = useNavigation();
   const topInset = useSafeAreaInsets().top + spacing.xxl;
-  const paddingBottom = useSafeBottom();
+  const paddingBottom = useSafeBottomInset();
   const sheetRef = useRef<BottomSheetModal>(null);
   // A drag dismisses the sheet before `isOpen` changes, and it must not be dismissed twice.
   const isPresented = useRef(false);

@@ -8,7 +8,7 @@ import { GlassView } from '@/components/GlassView';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { useSafeBottom } from '@/hooks/useBottomInset';
+import { useSafeBottomInset } from '@/hooks/useBottomInset';
 import { applyOpacity, createStyleHook, radii, sizes, spacing, useColors } from '@/theme';
 import { triggerHaptic } from '@/utils/haptics';
 
@@ -67,7 +67,7 @@ function TabButton({ name, isSelected, onPress }: TabButtonProps) {
 export function FloatingTabBar({ state, navigation }: BottomTabBarProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const bottom = useSafeBottom();
+  const bottom = useSafeBottomInset();
   const { background } = useColors();
 
   function selectTab(route: Route<string>): void {

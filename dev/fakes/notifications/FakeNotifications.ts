@@ -10,7 +10,7 @@ function addListener<Listener>(listeners: Set<Listener>, listener: Listener): ()
   return () => void listeners.delete(listener);
 }
 
-/** Stands in for the phone's notification system. The caller scripts its answers and events. */
+/** Stands in for the phone's notification system. The caller scripts its results and events. */
 export class FakeNotifications implements Notifications {
   isPermissionGranted = true;
   private token = 'token-1';

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import type { NewsItem } from '@/api/types';
 import { useSaveToggle } from '@/hooks/useSaveToggle';
 
-import { InlineIconButton } from '../InlineIconButton';
+import { InlineIconButton } from '../buttons/InlineIconButton';
 
 /** Sits in a card's bottom corner, outside the card's own control, so that both are focusable. */
 export function BookmarkButton({ item }: { item: NewsItem }) {

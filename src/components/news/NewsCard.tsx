@@ -10,11 +10,11 @@ import { spacing } from '@/theme';
 import { joinSentences } from '@/utils/text';
 import { formatAge, formatTimeAgo } from '@/utils/time';
 
+import { StateMediaBadge } from '../badges/StateMediaBadge';
+import { ThreatBadge } from '../badges/ThreatBadge';
 import { Card } from '../Card';
 import { Icon } from '../Icon';
-import { StateMediaBadge } from '../StateMediaBadge';
 import { Text } from '../Text';
-import { ThreatBadge } from '../ThreatBadge';
 import { Touchable } from '../Touchable';
 import { BookmarkButton } from './BookmarkButton';
 import { NewsMetaLine } from './NewsMetaLine';

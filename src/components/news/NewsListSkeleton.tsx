@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { spacing } from '@/theme';
 
 import { Card } from '../Card';
-import { Skeleton, SkeletonBlock } from '../Skeleton';
+import { Skeleton, SkeletonBlock } from '../feedback/Skeleton';
 
 const SECOND_LINE_WIDTHS = ['62%', '80%', '48%', '72%', '56%'] as const;
 

@@ -1,6 +1,6 @@
 import { triggerHaptic } from '@/utils/haptics';
 
-import { SelectionIcon } from '../SelectionIcon';
+import { SelectionIcon } from '../inputs/SelectionIcon';
 import { Touchable } from '../Touchable';
 import { getRowLabel, Row, type RowProps } from './Row';
 

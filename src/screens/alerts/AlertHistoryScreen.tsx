@@ -1,15 +1,15 @@
 import { useTranslation } from 'react-i18next';
 
 import type { SentAlert } from '@/api/alerts';
-import { EmptyState } from '@/components/EmptyState';
-import { ErrorState } from '@/components/ErrorState';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { ErrorState } from '@/components/feedback/ErrorState';
+import { PullToRefresh } from '@/components/layout/PullToRefresh';
+import { Screen } from '@/components/layout/Screen';
+import { ScreenList } from '@/components/layout/ScreenList';
+import { Section } from '@/components/layout/Section';
+import { StackHeader } from '@/components/layout/StackHeader';
 import { NewsCard } from '@/components/news/NewsCard';
 import { NewsListSkeleton } from '@/components/news/NewsListSkeleton';
-import { PullToRefresh } from '@/components/PullToRefresh';
-import { Screen } from '@/components/Screen';
-import { ScreenList } from '@/components/ScreenList';
-import { Section } from '@/components/Section';
-import { StackHeader } from '@/components/StackHeader';
 import { useAlertHistory } from '@/hooks/alerts/useAlertHistory';
 import type { RootScreenProps } from '@/navigation/types';
 import { useAlertSettingsStore } from '@/stores/alertSettingsStore';

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
-import { IconButton } from '@/components/IconButton';
+import { IconButton } from '@/components/buttons/IconButton';
+import { Screen } from '@/components/layout/Screen';
+import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
+import { Section } from '@/components/layout/Section';
+import { StackHeader } from '@/components/layout/StackHeader';
 import { RowGroup } from '@/components/rows/RowGroup';
-import { Screen } from '@/components/Screen';
-import { ScreenScrollView } from '@/components/ScreenScrollView';
-import { Section } from '@/components/Section';
-import { StackHeader } from '@/components/StackHeader';
 import type { RootScreenProps } from '@/navigation/types';
 
 import { PriorityRow } from './PriorityRow';

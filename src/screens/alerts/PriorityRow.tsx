@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
+import { ProBadge } from '@/components/badges/ProBadge';
 import { Icon } from '@/components/Icon';
 import { IconTile } from '@/components/IconTile';
-import { ProBadge } from '@/components/ProBadge';
 import { LinkRow } from '@/components/rows/LinkRow';
 import { SwitchRow } from '@/components/rows/SwitchRow';
 import { useIsPro } from '@/hooks/useEntitlement';

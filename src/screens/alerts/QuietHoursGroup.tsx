@@ -10,8 +10,8 @@ import {
   useAlertSettingsStore,
 } from '@/stores/alertSettingsStore';
 
+import { Footnote } from './Footnote';
 import { formatMinuteOfDay } from './formatMinuteOfDay';
-import { Footnote } from './notes';
 import { QuietTimeRow } from './QuietTimeRow';
 
 export function QuietHoursGroup() {

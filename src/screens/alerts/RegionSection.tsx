@@ -1,13 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
 import { REGIONS } from '@/api/types';
-import { Chip } from '@/components/Chip';
-import { ChipGroup } from '@/components/ChipGroup';
-import { Section } from '@/components/Section';
+import { Chip } from '@/components/inputs/Chip';
+import { ChipGroup } from '@/components/inputs/ChipGroup';
+import { Section } from '@/components/layout/Section';
 import { updateAlertSettings, useAlertSettingsStore } from '@/stores/alertSettingsStore';
 import { toggleValue } from '@/utils/arrays';
 
-import { Footnote, Warning } from './notes';
+import { DeliveryWarning } from './DeliveryWarning';
+import { Footnote } from './Footnote';
 
 export function RegionSection() {
   const { t } = useTranslation();
@@ -32,7 +33,7 @@ export function RegionSection() {
           />
         ))}
       </ChipGroup>
-      {regions.length === 0 && <Warning>{t('alerts.regions.none')}</Warning>}
+      {regions.length === 0 && <DeliveryWarning>{t('alerts.regions.none')}</DeliveryWarning>}
       {regions.length > 0 && !hasAllRegions && <Footnote>{t('alerts.regions.note')}</Footnote>}
     </Section>
   );

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import { Callout } from '@/components/Callout';
+import { Callout } from '@/components/feedback/Callout';
 import { useAlertSyncStore } from '@/stores/alertSyncStore';
 import { useIsOffline } from '@/stores/connectionStore';
 
-import { Warning } from './notes';
+import { DeliveryWarning } from './DeliveryWarning';
 
 export function SyncStatus() {
   const { t } = useTranslation();
@@ -18,6 +18,7 @@ export function SyncStatus() {
       </Callout>
     );
   }
-  if (hasRegistrationError && !isOffline) return <Warning>{t('alerts.registrationError')}</Warning>;
+  if (hasRegistrationError && !isOffline)
+    return <DeliveryWarning>{t('alerts.registrationError')}</DeliveryWarning>;
   return null;
 }

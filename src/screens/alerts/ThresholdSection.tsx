@@ -4,14 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { type AlertThreshold, fetchAlertEstimate } from '@/api/alerts';
 import type { IconName } from '@/components/Icon';
 import { IconTile } from '@/components/IconTile';
+import { Section } from '@/components/layout/Section';
 import { ChoiceRow } from '@/components/rows/ChoiceRow';
 import { RowGroup } from '@/components/rows/RowGroup';
-import { Section } from '@/components/Section';
 import { useAlertFilters } from '@/hooks/alerts/useAlertFilters';
 import { useServices } from '@/services/appServices';
 import { updateAlertSettings, useAlertSettingsStore } from '@/stores/alertSettingsStore';
 
-import { Footnote } from './notes';
+import { Footnote } from './Footnote';
 
 const CHOICES: { threshold: AlertThreshold; icon: IconName }[] = [
   { threshold: 'critical', icon: 'warning' },

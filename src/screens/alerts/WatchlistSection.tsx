@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
 import { IconTile } from '@/components/IconTile';
+import { Section } from '@/components/layout/Section';
 import { RowGroup } from '@/components/rows/RowGroup';
 import { SwitchRow } from '@/components/rows/SwitchRow';
 import { WatchlistRow } from '@/components/rows/WatchlistRow';
-import { Section } from '@/components/Section';
 import { updateAlertSettings, useAlertSettingsStore } from '@/stores/alertSettingsStore';
 import { countWatchlistEntries, useWatchlistStore } from '@/stores/watchlistStore';
 
-import { Warning } from './notes';
+import { DeliveryWarning } from './DeliveryWarning';
 
 export function WatchlistSection({ onEdit }: { onEdit: () => void }) {
   const { t } = useTranslation();
@@ -27,7 +27,9 @@ export function WatchlistSection({ onEdit }: { onEdit: () => void }) {
         />
         <WatchlistRow onPress={onEdit} />
       </RowGroup>
-      {isWatchlistOnly && entryCount === 0 && <Warning>{t('alerts.watchlist.empty')}</Warning>}
+      {isWatchlistOnly && entryCount === 0 && (
+        <DeliveryWarning>{t('alerts.watchlist.empty')}</DeliveryWarning>
+      )}
     </Section>
   );
 }

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { NewsItem } from '@/api/types';
-import { ActionBar } from '@/components/ActionBar';
-import { Button } from '@/components/Button';
-import { GenerateReportButton } from '@/components/GenerateReportButton';
+import { Button } from '@/components/buttons/Button';
+import { GenerateReportButton } from '@/components/buttons/GenerateReportButton';
+import { ActionBar } from '@/components/layout/ActionBar';
 import { useSaveToggle } from '@/hooks/useSaveToggle';
 import { spacing } from '@/theme';
 

@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { hasErrorCode } from '@/api/client';
-import { EmptyState } from '@/components/EmptyState';
-import { ErrorState } from '@/components/ErrorState';
-import { Screen } from '@/components/Screen';
-import { ScreenScrollView } from '@/components/ScreenScrollView';
-import { Skeleton, SkeletonBlock } from '@/components/Skeleton';
-import { StackHeader } from '@/components/StackHeader';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { ErrorState } from '@/components/feedback/ErrorState';
+import { Skeleton, SkeletonBlock } from '@/components/feedback/Skeleton';
+import { Screen } from '@/components/layout/Screen';
+import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
+import { StackHeader } from '@/components/layout/StackHeader';
 
 interface ArticlePlaceholderProps {
   error: Error | null;

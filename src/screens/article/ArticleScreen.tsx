@@ -2,11 +2,11 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { NewsItem } from '@/api/types';
-import { Callout } from '@/components/Callout';
-import { IconButton } from '@/components/IconButton';
-import { Screen } from '@/components/Screen';
-import { ScreenScrollView } from '@/components/ScreenScrollView';
-import { StackHeader } from '@/components/StackHeader';
+import { IconButton } from '@/components/buttons/IconButton';
+import { Callout } from '@/components/feedback/Callout';
+import { Screen } from '@/components/layout/Screen';
+import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
+import { StackHeader } from '@/components/layout/StackHeader';
 import { useNewsItem } from '@/hooks/useNewsItem';
 import { useShareText } from '@/hooks/useShareText';
 import type { RootScreenProps } from '@/navigation/types';

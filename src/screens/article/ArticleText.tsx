@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { NewsItem } from '@/api/types';
+import { ThreatBadge } from '@/components/badges/ThreatBadge';
 import { NewsMetaLine } from '@/components/news/NewsMetaLine';
 import { Text } from '@/components/Text';
-import { ThreatBadge } from '@/components/ThreatBadge';
 import { spacing } from '@/theme';
 
 import { Byline } from './Byline';

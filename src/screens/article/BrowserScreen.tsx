@@ -4,12 +4,12 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { NewsItem } from '@/api/types';
-import { EmptyState } from '@/components/EmptyState';
-import { IconButton } from '@/components/IconButton';
-import { Screen } from '@/components/Screen';
-import { ScreenScrollView } from '@/components/ScreenScrollView';
-import { Skeleton } from '@/components/Skeleton';
-import { StackHeader } from '@/components/StackHeader';
+import { IconButton } from '@/components/buttons/IconButton';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { Skeleton } from '@/components/feedback/Skeleton';
+import { Screen } from '@/components/layout/Screen';
+import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
+import { StackHeader } from '@/components/layout/StackHeader';
 import { useDependencies } from '@/dependencies';
 import { useNewsItem } from '@/hooks/useNewsItem';
 import type { RootScreenProps } from '@/navigation/types';

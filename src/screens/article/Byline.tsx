@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { NewsItem } from '@/api/types';
-import { Badge } from '@/components/Badge';
-import { StateMediaBadge } from '@/components/StateMediaBadge';
+import { Badge } from '@/components/badges/Badge';
+import { StateMediaBadge } from '@/components/badges/StateMediaBadge';
 import { Text } from '@/components/Text';
 import { useNow } from '@/hooks/useNow';
 import { spacing } from '@/theme';

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { Chip } from '@/components/Chip';
-import { ChipGroup } from '@/components/ChipGroup';
-import { Section } from '@/components/Section';
+import { Chip } from '@/components/inputs/Chip';
+import { ChipGroup } from '@/components/inputs/ChipGroup';
+import { Section } from '@/components/layout/Section';
 import { toggleWatchlistEntry, useWatchlistStore } from '@/stores/watchlistStore';
 import { getCountryName } from '@/utils/countries';
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { NewsItem } from '@/api/types';
-import { Callout } from '@/components/Callout';
+import { Callout } from '@/components/feedback/Callout';
 import { Text } from '@/components/Text';
 
 export function RatingCallout({ item }: { item: NewsItem }) {

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import type { NewsItem } from '@/api/types';
 import { Icon } from '@/components/Icon';
+import { Section } from '@/components/layout/Section';
 import { RowGroup } from '@/components/rows/RowGroup';
-import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { useOpenArticle } from '@/hooks/useOpenArticle';

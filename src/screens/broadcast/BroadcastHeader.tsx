@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Stream, StreamKind } from '@/api/streams';
-import { IconButton } from '@/components/IconButton';
-import { TabHeader } from '@/components/TabHeader';
+import { IconButton } from '@/components/buttons/IconButton';
+import { TabHeader } from '@/components/layout/TabHeader';
 import { useIsOffline } from '@/stores/connectionStore';
 
 interface BroadcastHeaderProps {

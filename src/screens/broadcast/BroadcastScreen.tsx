@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { STREAM_KINDS, type StreamKind } from '@/api/streams';
-import { Screen } from '@/components/Screen';
-import { SearchHeader } from '@/components/SearchHeader';
-import { SegmentBar } from '@/components/SegmentBar';
+import { Screen } from '@/components/layout/Screen';
+import { SearchHeader } from '@/components/layout/SearchHeader';
+import { SegmentBar } from '@/components/layout/SegmentBar';
 import { joinDetails, matchesSearch } from '@/utils/text';
 
 import { BroadcastHeader } from './BroadcastHeader';

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { Card } from '@/components/Card';
-import { Skeleton, SkeletonBlock } from '@/components/Skeleton';
+import { Skeleton, SkeletonBlock } from '@/components/feedback/Skeleton';
 import { createStyleHook, spacing } from '@/theme';
 
 import { gridStyles } from './gridStyles';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import type { Stream } from '@/api/streams';
-import { PullToRefresh } from '@/components/PullToRefresh';
-import { ScreenList } from '@/components/ScreenList';
+import { PullToRefresh } from '@/components/layout/PullToRefresh';
+import { ScreenList } from '@/components/layout/ScreenList';
 import { useNow } from '@/hooks/useNow';
 
 import { COLUMN_COUNT, gridStyles } from './gridStyles';

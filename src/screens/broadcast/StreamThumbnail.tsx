@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
 import type { Stream } from '@/api/streams';
-import { Badge } from '@/components/Badge';
+import { Badge } from '@/components/badges/Badge';
+import { StateMediaBadge } from '@/components/badges/StateMediaBadge';
 import { Icon } from '@/components/Icon';
-import { StateMediaBadge } from '@/components/StateMediaBadge';
 import { StaticMap } from '@/components/StaticMap';
 import { createStyleHook, opacities, radii, spacing, useColors } from '@/theme';
 

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '@/components/EmptyState';
-import { ScreenScrollView } from '@/components/ScreenScrollView';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
 
 export function EmptyWatchlist() {
   const { t } = useTranslation();

@@ -10,7 +10,7 @@ import {
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { type Region, REGIONS } from '@/api/types';
-import { Chip } from '@/components/Chip';
+import { Chip } from '@/components/inputs/Chip';
 import { updateFeedFilter, useFeedFilterStore } from '@/stores/feedFilterStore';
 import { countWatchlistEntries, useWatchlistStore } from '@/stores/watchlistStore';
 import { spacing } from '@/theme';

@@ -2,8 +2,8 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import type { NewsFilter } from '@/api/news';
-import { EmptyState } from '@/components/EmptyState';
-import { ErrorState } from '@/components/ErrorState';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { ErrorState } from '@/components/feedback/ErrorState';
 import { NewsListSkeleton } from '@/components/news/NewsListSkeleton';
 import { useIsOffline } from '@/stores/connectionStore';
 import { resetFeedFilter } from '@/stores/feedFilterStore';

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
+import { TextButton } from '@/components/buttons/TextButton';
 import { Text } from '@/components/Text';
-import { TextButton } from '@/components/TextButton';
 import { useIsOffline } from '@/stores/connectionStore';
 import { spacing, useColors } from '@/theme';
 

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { IconButton } from '@/components/IconButton';
-import { SearchHeader } from '@/components/SearchHeader';
-import { TabHeader } from '@/components/TabHeader';
+import { IconButton } from '@/components/buttons/IconButton';
+import { SearchHeader } from '@/components/layout/SearchHeader';
+import { TabHeader } from '@/components/layout/TabHeader';
 import { useBreakingStories } from '@/hooks/useBreakingStories';
 import { useConnectionStore, useIsOffline } from '@/stores/connectionStore';
 import { updateFeedFilter, useFeedFilterStore } from '@/stores/feedFilterStore';

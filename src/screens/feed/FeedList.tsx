@@ -4,9 +4,9 @@ import { type FlatList, StyleSheet, View } from 'react-native';
 
 import type { NewsFilter } from '@/api/news';
 import type { NewsItem } from '@/api/types';
+import { PullToRefresh } from '@/components/layout/PullToRefresh';
+import { ScreenList } from '@/components/layout/ScreenList';
 import { NewsCard } from '@/components/news/NewsCard';
-import { PullToRefresh } from '@/components/PullToRefresh';
-import { ScreenList } from '@/components/ScreenList';
 import { usePreferencesStore } from '@/stores/preferencesStore';
 import { markAsSeen } from '@/stores/readingStore';
 

@@ -1,7 +1,7 @@
 import { hashKey } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { Screen } from '@/components/Screen';
+import { Screen } from '@/components/layout/Screen';
 import { useFeedFilterStore } from '@/stores/feedFilterStore';
 import { countWatchlistEntries, useWatchlistStore } from '@/stores/watchlistStore';
 

@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { THREATS } from '@/api/types';
-import { Button } from '@/components/Button';
+import { THREAT_ICONS } from '@/components/badges/ThreatBadge';
+import { Button } from '@/components/buttons/Button';
 import { IconTile } from '@/components/IconTile';
+import { Section } from '@/components/layout/Section';
 import { ChoiceRow } from '@/components/rows/ChoiceRow';
 import { SwitchRow } from '@/components/rows/SwitchRow';
 import { WatchlistRow } from '@/components/rows/WatchlistRow';
-import { Section } from '@/components/Section';
 import { Sheet } from '@/components/Sheet';
-import { THREAT_ICONS } from '@/components/ThreatBadge';
 import { resetFeedFilter, updateFeedFilter, useFeedFilterStore } from '@/stores/feedFilterStore';
 import { setStoryGrouping, usePreferencesStore } from '@/stores/preferencesStore';
 import { spacing } from '@/theme';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Chip } from '@/components/Chip';
+import { Chip } from '@/components/inputs/Chip';
 import { spacing } from '@/theme';
 
 interface NewItemsButtonProps {

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Callout } from '@/components/Callout';
+import { Callout } from '@/components/feedback/Callout';
 import { useIsOffline } from '@/stores/connectionStore';
 import { spacing } from '@/theme';
 

@@ -1,6 +1,6 @@
+import { THREAT_ICONS } from '@/components/badges/ThreatBadge';
 import { IconTile } from '@/components/IconTile';
 import { LinkRow } from '@/components/rows/LinkRow';
-import { THREAT_ICONS } from '@/components/ThreatBadge';
 import { joinDetails } from '@/utils/text';
 import { formatUtcDay } from '@/utils/time';
 

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { StatusDot } from '@/components/badges/StatusDot';
+import { IconButton } from '@/components/buttons/IconButton';
+import { OfflineBanner } from '@/components/feedback/OfflineBanner';
 import { GlassView } from '@/components/GlassView';
-import { IconButton } from '@/components/IconButton';
-import { OfflineBanner } from '@/components/OfflineBanner';
-import { StatusDot } from '@/components/StatusDot';
 import { Text } from '@/components/Text';
 import { useNow } from '@/hooks/useNow';
 import { useConnectionStore, useIsOffline } from '@/stores/connectionStore';

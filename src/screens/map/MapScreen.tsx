@@ -3,7 +3,7 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 
-import { StatusBarScrim } from '@/components/StatusBarScrim';
+import { StatusBarScrim } from '@/components/layout/StatusBarScrim';
 import { useBottomInset } from '@/hooks/useBottomInset';
 import type { TabScreenProps } from '@/navigation/types';
 import { useLayerStore } from '@/stores/layerStore';

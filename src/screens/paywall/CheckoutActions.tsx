@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/Button';
+import { Button } from '@/components/buttons/Button';
 import { Text } from '@/components/Text';
 
 import { CheckoutMessage } from './CheckoutMessage';

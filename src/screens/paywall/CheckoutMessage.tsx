@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 
-import { Callout } from '@/components/Callout';
+import { Callout } from '@/components/feedback/Callout';
 
 import type { CheckoutStatus } from './useCheckout';
 

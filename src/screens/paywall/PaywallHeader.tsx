@@ -2,7 +2,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { ProBadge } from '@/components/ProBadge';
+import { ProBadge } from '@/components/badges/ProBadge';
 import { Text } from '@/components/Text';
 import { applyOpacity, spacing, useColors } from '@/theme';
 

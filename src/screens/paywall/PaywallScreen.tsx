@@ -2,12 +2,12 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { ActionBar } from '@/components/ActionBar';
-import { Button } from '@/components/Button';
-import { IconButton } from '@/components/IconButton';
-import { StatusBarScrim } from '@/components/StatusBarScrim';
+import { Button } from '@/components/buttons/Button';
+import { IconButton } from '@/components/buttons/IconButton';
+import { TextButton } from '@/components/buttons/TextButton';
+import { ActionBar } from '@/components/layout/ActionBar';
+import { StatusBarScrim } from '@/components/layout/StatusBarScrim';
 import { SubscriptionCard } from '@/components/SubscriptionCard';
-import { TextButton } from '@/components/TextButton';
 import { useEntitlement } from '@/hooks/useEntitlement';
 import type { RootScreenProps } from '@/navigation/types';
 import { createStyleHook, spacing } from '@/theme';

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/Card';
+import { SelectionIcon } from '@/components/inputs/SelectionIcon';
 import { Row } from '@/components/rows/Row';
-import { SelectionIcon } from '@/components/SelectionIcon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import type { Plan } from '@/services/billing/plans';

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/Card';
-import { Skeleton, SkeletonBlock } from '@/components/Skeleton';
+import { Skeleton, SkeletonBlock } from '@/components/feedback/Skeleton';
 import { PLAN_IDS } from '@/services/billing/plans';
 import { spacing } from '@/theme';
 

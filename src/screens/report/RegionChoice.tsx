@@ -2,11 +2,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { type Region, REGIONS } from '@/api/types';
-import { ActionBar } from '@/components/ActionBar';
-import { GenerateReportButton } from '@/components/GenerateReportButton';
+import { GenerateReportButton } from '@/components/buttons/GenerateReportButton';
+import { ActionBar } from '@/components/layout/ActionBar';
+import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
 import { ChoiceRow } from '@/components/rows/ChoiceRow';
 import { RowGroup } from '@/components/rows/RowGroup';
-import { ScreenScrollView } from '@/components/ScreenScrollView';
 
 import { ReportHeading } from './ReportHeading';
 

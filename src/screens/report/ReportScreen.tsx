@@ -2,9 +2,9 @@ import { type PropsWithChildren, useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Region } from '@/api/types';
-import { EmptyState } from '@/components/EmptyState';
-import { Screen } from '@/components/Screen';
-import { StackHeader } from '@/components/StackHeader';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { Screen } from '@/components/layout/Screen';
+import { StackHeader } from '@/components/layout/StackHeader';
 import { useIsPro } from '@/hooks/useEntitlement';
 import type { RootScreenProps } from '@/navigation/types';
 

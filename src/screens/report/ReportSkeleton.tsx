@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { SECTION_KINDS } from '@/api/reports';
 import type { Region } from '@/api/types';
-import { ScreenScrollView } from '@/components/ScreenScrollView';
-import { Skeleton, SkeletonBlock } from '@/components/Skeleton';
+import { Skeleton, SkeletonBlock } from '@/components/feedback/Skeleton';
+import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
 
 import { ReportHeading } from './ReportHeading';
 import { SectionCard } from './SectionCard';

@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { InlineIconButton } from '@/components/buttons/InlineIconButton';
 import { IconTile } from '@/components/IconTile';
-import { InlineIconButton } from '@/components/InlineIconButton';
 import { LinkRow } from '@/components/rows/LinkRow';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';

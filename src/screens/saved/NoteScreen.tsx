@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 
-import { EmptyState } from '@/components/EmptyState';
-import { Screen } from '@/components/Screen';
-import { StackHeader } from '@/components/StackHeader';
+import { TextButton } from '@/components/buttons/TextButton';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { Screen } from '@/components/layout/Screen';
+import { StackHeader } from '@/components/layout/StackHeader';
 import { Text } from '@/components/Text';
-import { TextButton } from '@/components/TextButton';
 import { MAX_NOTE_LENGTH, type SavedItem } from '@/database/savedItems';
-import { useSafeBottom } from '@/hooks/useBottomInset';
+import { useSafeBottomInset } from '@/hooks/useBottomInset';
 import { useSavedItems } from '@/hooks/useSavedItems';
 import type { RootScreenProps } from '@/navigation/types';
 import { createStyleHook, radii, spacing, typography, useColors, useThemeName } from '@/theme';
@@ -20,7 +20,7 @@ function NoteEditor({ item }: { item: SavedItem }) {
   const styles = useStyles();
   const colors = useColors();
   const themeName = useThemeName();
-  const paddingBottom = useSafeBottom();
+  const paddingBottom = useSafeBottomInset();
   const [text, setText] = useNoteDraft(item);
   const lengths = { length: text.length, maxLength: MAX_NOTE_LENGTH };
 

@@ -2,11 +2,11 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { StateMediaBadge } from '@/components/badges/StateMediaBadge';
+import { TextButton } from '@/components/buttons/TextButton';
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
-import { StateMediaBadge } from '@/components/StateMediaBadge';
 import { Text } from '@/components/Text';
-import { TextButton } from '@/components/TextButton';
 import { Touchable } from '@/components/Touchable';
 import type { SavedItem } from '@/database/savedItems';
 import { createStyleHook, radii, sizes, spacing } from '@/theme';

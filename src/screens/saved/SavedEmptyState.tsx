@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '@/components/EmptyState';
+import { EmptyState } from '@/components/feedback/EmptyState';
 import { NewsListSkeleton } from '@/components/news/NewsListSkeleton';
 import type { SavedState } from '@/database/savedItems';
 import { useSavedItems } from '@/hooks/useSavedItems';

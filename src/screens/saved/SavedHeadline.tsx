@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Badge } from '@/components/Badge';
+import { Badge } from '@/components/badges/Badge';
+import { ThreatBadge } from '@/components/badges/ThreatBadge';
 import { NewsMetaLine } from '@/components/news/NewsMetaLine';
 import { Text } from '@/components/Text';
-import { ThreatBadge } from '@/components/ThreatBadge';
 import { Touchable } from '@/components/Touchable';
 import type { SavedItem } from '@/database/savedItems';
 import { useNow } from '@/hooks/useNow';

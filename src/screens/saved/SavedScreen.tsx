@@ -1,12 +1,12 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconButton } from '@/components/IconButton';
-import { Screen } from '@/components/Screen';
-import { ScreenList } from '@/components/ScreenList';
-import { SearchHeader } from '@/components/SearchHeader';
-import { SegmentBar } from '@/components/SegmentBar';
-import { TabHeader } from '@/components/TabHeader';
+import { IconButton } from '@/components/buttons/IconButton';
+import { Screen } from '@/components/layout/Screen';
+import { ScreenList } from '@/components/layout/ScreenList';
+import { SearchHeader } from '@/components/layout/SearchHeader';
+import { SegmentBar } from '@/components/layout/SegmentBar';
+import { TabHeader } from '@/components/layout/TabHeader';
 import { SAVED_STATES, type SavedItem, type SavedState } from '@/database/savedItems';
 import { useSavedItems } from '@/hooks/useSavedItems';
 import { joinDetails, matchesSearch } from '@/utils/text';

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/Card';
-import { Screen } from '@/components/Screen';
-import { ScreenScrollView } from '@/components/ScreenScrollView';
-import { StackHeader } from '@/components/StackHeader';
+import { Screen } from '@/components/layout/Screen';
+import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
+import { StackHeader } from '@/components/layout/StackHeader';
 import { Text } from '@/components/Text';
 import type { RootScreenProps } from '@/navigation/types';
 

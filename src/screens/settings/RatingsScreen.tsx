@@ -2,13 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { THREATS } from '@/api/types';
+import { ThreatBadge } from '@/components/badges/ThreatBadge';
+import { Screen } from '@/components/layout/Screen';
+import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
+import { Section } from '@/components/layout/Section';
+import { StackHeader } from '@/components/layout/StackHeader';
 import { RowGroup } from '@/components/rows/RowGroup';
-import { Screen } from '@/components/Screen';
-import { ScreenScrollView } from '@/components/ScreenScrollView';
-import { Section } from '@/components/Section';
-import { StackHeader } from '@/components/StackHeader';
 import { Text } from '@/components/Text';
-import { ThreatBadge } from '@/components/ThreatBadge';
 import { spacing } from '@/theme';
 
 import { TextSections } from './TextSections';

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
 import type { TensionOverview } from '@/api/tension';
-import { Callout } from '@/components/Callout';
-import { PullToRefresh } from '@/components/PullToRefresh';
+import { Callout } from '@/components/feedback/Callout';
+import { Skeleton } from '@/components/feedback/Skeleton';
+import { PullToRefresh } from '@/components/layout/PullToRefresh';
+import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
 import { RowGroup } from '@/components/rows/RowGroup';
-import { ScreenScrollView } from '@/components/ScreenScrollView';
-import { Skeleton } from '@/components/Skeleton';
 
 import { ActivityCard } from './ActivityCard';
 import { DashboardPlaceholder } from './DashboardPlaceholder';

@@ -1,8 +1,8 @@
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { Card } from '@/components/Card';
+import { SkeletonBlock } from '@/components/feedback/Skeleton';
 import { RowGroup } from '@/components/rows/RowGroup';
-import { SkeletonBlock } from '@/components/Skeleton';
 import { type ColorName, radii, spacing, useColors } from '@/theme';
 
 import { TIER_COLORS, TIER_LEVELS } from './tierLevels';

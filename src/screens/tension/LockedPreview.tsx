@@ -5,10 +5,10 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/Button';
+import { Button } from '@/components/buttons/Button';
 import { Card } from '@/components/Card';
 import { IconTile } from '@/components/IconTile';
-import { ScreenScrollView } from '@/components/ScreenScrollView';
+import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
 import { Text } from '@/components/Text';
 import { applyOpacity, radii, spacing, useColors, useThemeName } from '@/theme';
 

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { TierLevel } from '@/api/tension';
-import { Section } from '@/components/Section';
+import { Section } from '@/components/layout/Section';
 import { Text } from '@/components/Text';
 import { spacing } from '@/theme';
 

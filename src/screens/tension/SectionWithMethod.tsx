@@ -1,7 +1,7 @@
 import { type PropsWithChildren, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Section } from '@/components/Section';
+import { Section } from '@/components/layout/Section';
 import { Sheet } from '@/components/Sheet';
 
 import { MethodExplanation } from './MethodExplanation';

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { hasErrorCode } from '@/api/client';
-import { EmptyState } from '@/components/EmptyState';
-import { ErrorState } from '@/components/ErrorState';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { ErrorState } from '@/components/feedback/ErrorState';
 
 export function TensionErrorState({ error, onRetry }: { error: Error; onRetry: () => void }) {
   const { t } = useTranslation();

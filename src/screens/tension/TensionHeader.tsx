@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { IconButton } from '@/components/IconButton';
-import { TabHeader } from '@/components/TabHeader';
+import { IconButton } from '@/components/buttons/IconButton';
+import { TabHeader } from '@/components/layout/TabHeader';
 import { useNow } from '@/hooks/useNow';
 import { useIsOffline } from '@/stores/connectionStore';
 import { formatTimeAgo, MINUTE_MS } from '@/utils/time';

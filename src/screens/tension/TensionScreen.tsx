@@ -1,4 +1,4 @@
-import { Screen } from '@/components/Screen';
+import { Screen } from '@/components/layout/Screen';
 import { useIsPro } from '@/hooks/useEntitlement';
 
 import { Dashboard } from './Dashboard';

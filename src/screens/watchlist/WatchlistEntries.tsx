@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Callout } from '@/components/Callout';
-import { EmptyState } from '@/components/EmptyState';
-import { IconButton } from '@/components/IconButton';
+import { IconButton } from '@/components/buttons/IconButton';
+import { Callout } from '@/components/feedback/Callout';
+import { EmptyState } from '@/components/feedback/EmptyState';
 import { IconTile } from '@/components/IconTile';
+import { Section } from '@/components/layout/Section';
 import { Row } from '@/components/rows/Row';
 import { RowGroup } from '@/components/rows/RowGroup';
-import { Section } from '@/components/Section';
 import {
   countWatchlistEntries,
   toggleWatchlistEntry,

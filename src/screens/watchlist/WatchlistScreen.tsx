@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Screen } from '@/components/Screen';
-import { ScreenScrollView } from '@/components/ScreenScrollView';
-import { SearchField } from '@/components/SearchField';
-import { StackHeader } from '@/components/StackHeader';
+import { SearchField } from '@/components/inputs/SearchField';
+import { Screen } from '@/components/layout/Screen';
+import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
+import { StackHeader } from '@/components/layout/StackHeader';
 import {
   countWatchlistEntries,
   MAX_WATCHLIST_ENTRY_COUNT,

@@ -9,17 +9,17 @@ import {
 import type { ApiClient } from '@/api/client';
 import type { NotificationListener, Notifications } from '@/device/notifications.types';
 
-const alertSchema = v.object({
+const AlertSchema = v.object({
   title: v.string(),
   body: v.string(),
   data: v.object({ newsId: v.string(), threat: v.string() }),
 });
 
-type AlertHandler = (alert: v.InferOutput<typeof alertSchema>) => void;
+type AlertHandler = (alert: v.InferOutput<typeof AlertSchema>) => void;
 
 function createAlertListener(handler: AlertHandler): NotificationListener {
   return (content) => {
-    if (v.is(alertSchema, content)) handler(content);
+    if (v.is(AlertSchema, content)) handler(content);
   };
 }
 

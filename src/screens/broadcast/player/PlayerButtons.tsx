@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Stream } from '@/api/streams';
-import { IconButton } from '@/components/IconButton';
+import { IconButton } from '@/components/buttons/IconButton';
 import { spacing } from '@/theme';
 
 import { findAdjacentStreams } from './findAdjacentStreams';

@@ -1,7 +1,7 @@
 import type { ComponentProps } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { EmptyState } from '@/components/EmptyState';
+import { EmptyState } from '@/components/feedback/EmptyState';
 import { sizes, spacing } from '@/theme';
 
 const BAR_HEIGHT = sizes.touchTarget + 2 * spacing.md;

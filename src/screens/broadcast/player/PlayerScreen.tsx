@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Stream } from '@/api/streams';
-import { ErrorState } from '@/components/ErrorState';
+import { ErrorState } from '@/components/feedback/ErrorState';
 import type { RootScreenProps } from '@/navigation/types';
 import { ThemeOverrideContext } from '@/theme';
 import { playerColors } from '@/theme/playerColors';

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Stream } from '@/api/streams';
-import { StateMediaBadge } from '@/components/StateMediaBadge';
+import { StateMediaBadge } from '@/components/badges/StateMediaBadge';
 import { Text } from '@/components/Text';
 import { useNow } from '@/hooks/useNow';
 import { spacing } from '@/theme';

@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 
-import { IconButton } from '@/components/IconButton';
+import { IconButton } from '@/components/buttons/IconButton';
 import { SheetBackground, SheetHandle } from '@/components/Sheet';
 import { Text } from '@/components/Text';
-import { useSafeBottom } from '@/hooks/useBottomInset';
+import { useSafeBottomInset } from '@/hooks/useBottomInset';
 import { applyOpacity, spacing, useColors } from '@/theme';
 
 const MAX_HEIGHT_FRACTION = 0.56;
@@ -39,7 +39,7 @@ export function MapSheet({
   const { t } = useTranslation();
   const maxHeight = Math.max(MIN_HEIGHT_LIMIT, useWindowDimensions().height * MAX_HEIGHT_FRACTION);
   const { surface } = useColors();
-  const paddingBottom = useSafeBottom();
+  const paddingBottom = useSafeBottomInset();
   const sheetRef = useRef<BottomSheetModal>(null);
   // The library also calls onDismiss after an unmount, when another sheet may already be open.
   const isMounted = useRef(false);

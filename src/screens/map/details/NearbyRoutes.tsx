@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 
 import type { Schemas } from '@/api/types';
-import { Chip } from '@/components/Chip';
-import { ChipGroup } from '@/components/ChipGroup';
+import { Chip } from '@/components/inputs/Chip';
+import { ChipGroup } from '@/components/inputs/ChipGroup';
 import { Text } from '@/components/Text';
 import { useIsPro } from '@/hooks/useEntitlement';
 

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { IconButton } from '@/components/IconButton';
+import { IconButton } from '@/components/buttons/IconButton';
 import { useBackButton } from '@/hooks/useBackButton';
 import { sizes } from '@/theme';
 

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { ThreatBadge } from '@/components/badges/ThreatBadge';
 import { GlassView } from '@/components/GlassView';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
-import { ThreatBadge } from '@/components/ThreatBadge';
 import { Touchable } from '@/components/Touchable';
 import { useNow } from '@/hooks/useNow';
 import { useOpenArticle } from '@/hooks/useOpenArticle';

@@ -2,12 +2,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Layer } from '@/api/features';
-import { Callout } from '@/components/Callout';
+import { ProBadge } from '@/components/badges/ProBadge';
+import { Callout } from '@/components/feedback/Callout';
 import { Icon } from '@/components/Icon';
-import { ProBadge } from '@/components/ProBadge';
+import { Section } from '@/components/layout/Section';
 import { Row } from '@/components/rows/Row';
 import { SwitchRow } from '@/components/rows/SwitchRow';
-import { Section } from '@/components/Section';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';

@@ -2,10 +2,10 @@ import { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { EmptyState } from '@/components/EmptyState';
-import { Screen } from '@/components/Screen';
-import { ScreenList } from '@/components/ScreenList';
-import { SearchHeader } from '@/components/SearchHeader';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { Screen } from '@/components/layout/Screen';
+import { ScreenList } from '@/components/layout/ScreenList';
+import { SearchHeader } from '@/components/layout/SearchHeader';
 import { useIsPro } from '@/hooks/useEntitlement';
 
 import { ItemRow } from '../ItemRow';

@@ -2,14 +2,14 @@ import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { fetchCredits } from '@/api/sources';
-import { ErrorState } from '@/components/ErrorState';
+import { ErrorState } from '@/components/feedback/ErrorState';
 import { Icon } from '@/components/Icon';
 import { IconTile } from '@/components/IconTile';
+import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
+import { Section } from '@/components/layout/Section';
 import { LinkRow } from '@/components/rows/LinkRow';
 import { Row } from '@/components/rows/Row';
 import { RowGroup } from '@/components/rows/RowGroup';
-import { ScreenScrollView } from '@/components/ScreenScrollView';
-import { Section } from '@/components/Section';
 import { useServices } from '@/services/appServices';
 import { openExternalUrl } from '@/utils/openExternalUrl';
 

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Screen } from '@/components/Screen';
-import { SegmentBar } from '@/components/SegmentBar';
-import { StackHeader } from '@/components/StackHeader';
+import { Screen } from '@/components/layout/Screen';
+import { SegmentBar } from '@/components/layout/SegmentBar';
+import { StackHeader } from '@/components/layout/StackHeader';
 
 import { CreditList } from './CreditList';
 import { SourceList } from './SourceList';

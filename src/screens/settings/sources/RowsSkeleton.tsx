@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/Card';
-import { Skeleton, SkeletonBlock } from '@/components/Skeleton';
+import { Skeleton, SkeletonBlock } from '@/components/feedback/Skeleton';
 import { spacing } from '@/theme';
 
 const ROW_COUNT = 6;

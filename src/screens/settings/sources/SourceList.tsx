@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { fetchSources } from '@/api/sources';
-import { Callout } from '@/components/Callout';
-import { EmptyState } from '@/components/EmptyState';
-import { ErrorState } from '@/components/ErrorState';
-import { PullToRefresh } from '@/components/PullToRefresh';
-import { ScreenList } from '@/components/ScreenList';
-import { SearchField } from '@/components/SearchField';
+import { Callout } from '@/components/feedback/Callout';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { ErrorState } from '@/components/feedback/ErrorState';
+import { SearchField } from '@/components/inputs/SearchField';
+import { PullToRefresh } from '@/components/layout/PullToRefresh';
+import { ScreenList } from '@/components/layout/ScreenList';
 import { useNow } from '@/hooks/useNow';
 import { useServices } from '@/services/appServices';
 import { spacing } from '@/theme';

@@ -2,7 +2,7 @@ import { t } from 'i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Source } from '@/api/sources';
-import { Badge } from '@/components/Badge';
+import { Badge } from '@/components/badges/Badge';
 import { Card } from '@/components/Card';
 import { Row } from '@/components/rows/Row';
 import { Text } from '@/components/Text';

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { hasErrorCode } from '@/api/client';
 import type { TensionPair } from '@/api/tension';
-import { EmptyState } from '@/components/EmptyState';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { PullToRefresh } from '@/components/layout/PullToRefresh';
+import { Screen } from '@/components/layout/Screen';
+import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
+import { StackHeader } from '@/components/layout/StackHeader';
 import { NewsListSkeleton } from '@/components/news/NewsListSkeleton';
-import { PullToRefresh } from '@/components/PullToRefresh';
-import { Screen } from '@/components/Screen';
-import { ScreenScrollView } from '@/components/ScreenScrollView';
-import { StackHeader } from '@/components/StackHeader';
 
 import { TensionErrorState } from '../TensionErrorState';
 import { useTensionOverview, useTensionPair } from '../tensionQueries';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { Screen } from '@/components/Screen';
-import { StackHeader } from '@/components/StackHeader';
+import { Screen } from '@/components/layout/Screen';
+import { StackHeader } from '@/components/layout/StackHeader';
 import { useIsPro } from '@/hooks/useEntitlement';
 import type { RootScreenProps } from '@/navigation/types';
 

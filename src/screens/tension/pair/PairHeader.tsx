@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import type { TensionPair } from '@/api/tension';
-import { IconButton } from '@/components/IconButton';
-import { StackHeader } from '@/components/StackHeader';
+import { IconButton } from '@/components/buttons/IconButton';
+import { StackHeader } from '@/components/layout/StackHeader';
 import { useNow } from '@/hooks/useNow';
 import { useShareText } from '@/hooks/useShareText';
 import { formatTimeAgo, formatUtcDateTime } from '@/utils/time';

@@ -2,10 +2,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { NewsItem } from '@/api/types';
-import { Button } from '@/components/Button';
-import { Callout } from '@/components/Callout';
+import { Button } from '@/components/buttons/Button';
+import { Callout } from '@/components/feedback/Callout';
+import { Section } from '@/components/layout/Section';
 import { NewsCard } from '@/components/news/NewsCard';
-import { Section } from '@/components/Section';
 import { DAY_MS } from '@/utils/time';
 
 const PAGE_SIZE = 10;

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { TensionPair } from '@/api/tension';
-import { Callout } from '@/components/Callout';
 import { Card } from '@/components/Card';
+import { Callout } from '@/components/feedback/Callout';
 import { Text } from '@/components/Text';
 import { spacing } from '@/theme';
 

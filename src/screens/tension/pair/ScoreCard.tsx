@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { TensionPair } from '@/api/tension';
-import { Badge } from '@/components/Badge';
+import { Badge } from '@/components/badges/Badge';
 import { Card } from '@/components/Card';
 import { Text } from '@/components/Text';
 import { spacing } from '@/theme';

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { createStyleHook, radii } from '@/theme';
 
-import { Text } from './Text';
+import { Text } from '../Text';
 
 export function ProBadge() {
   const { t } = useTranslation();

@@ -3,9 +3,9 @@ import { Modal, ScrollView, View } from 'react-native';
 import { resolveDialog, useDialogStore } from '@/stores/dialogStore';
 import { createStyleHook, radii, spacing } from '@/theme';
 
-import { Button } from './Button';
-import { Card } from './Card';
-import { Text } from './Text';
+import { Button } from '../buttons/Button';
+import { Card } from '../Card';
+import { Text } from '../Text';
 
 /** Renders the dialog that `showDialog` requests. */
 export function DialogHost() {

@@ -3,9 +3,9 @@ import { StyleSheet } from 'react-native';
 
 import { type ColorName, spacing } from '@/theme';
 
-import { Card } from './Card';
-import { Icon, type IconName } from './Icon';
-import { Text } from './Text';
+import { Card } from '../Card';
+import { Icon, type IconName } from '../Icon';
+import { Text } from '../Text';
 
 interface CalloutProps extends PropsWithChildren {
   icon?: IconName;

@@ -2,7 +2,7 @@ import type { FallbackProps } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from './EmptyState';
-import { Screen } from './Screen';
+import { Screen } from '../layout/Screen';
 
 /** The error boundary's fallback. Retry starts the app again. */
 export function CrashScreen({ resetErrorBoundary }: FallbackProps) {

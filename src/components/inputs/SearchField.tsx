@@ -11,8 +11,8 @@ import {
   useThemeName,
 } from '@/theme';
 
-import { Icon } from './Icon';
-import { InlineIconButton } from './InlineIconButton';
+import { InlineIconButton } from '../buttons/InlineIconButton';
+import { Icon } from '../Icon';
 
 const MAX_QUERY_LENGTH = 200;
 

@@ -5,8 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { useBackButton } from '@/hooks/useBackButton';
 import { spacing, typography } from '@/theme';
 
-import { SearchField, type SearchFieldProps } from './SearchField';
-import { TextButton } from './TextButton';
+import { TextButton } from '../buttons/TextButton';
+import { SearchField, type SearchFieldProps } from '../inputs/SearchField';
 
 const TAB_HEADER_HEIGHT =
   typography.title.lineHeight + typography.caption.lineHeight + 2 * spacing.sm;

@@ -10,9 +10,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { type ColorName, createStyleHook, spacing } from '@/theme';
 import type { NoticeType } from '@/utils/notices';
 
-import { Card } from './Card';
-import { Icon, type IconName } from './Icon';
-import { Text } from './Text';
+import { Card } from '../Card';
+import { Icon, type IconName } from '../Icon';
+import { Text } from '../Text';
 
 const NOTICE_DURATION_MS = 3000;
 

@@ -1,13 +1,13 @@
 import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 
-import { useSafeBottom } from '@/hooks/useBottomInset';
+import { useSafeBottomInset } from '@/hooks/useBottomInset';
 import { createStyleHook, spacing } from '@/theme';
 
 /** Holds a screen's main buttons below its scrolling content. */
 export function ActionBar({ children }: PropsWithChildren) {
   const styles = useStyles();
-  const paddingBottom = useSafeBottom();
+  const paddingBottom = useSafeBottomInset();
   return <View style={[styles.bar, { paddingBottom }]}>{children}</View>;
 }
 

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/theme';
 
-import { StatusDot } from './StatusDot';
-import { Text } from './Text';
+import { StatusDot } from '../badges/StatusDot';
+import { Text } from '../Text';
 
 interface TabHeaderProps extends PropsWithChildren {
   title: string;

@@ -5,8 +5,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/theme';
 
-import { IconButton } from './IconButton';
-import { Text } from './Text';
+import { IconButton } from '../buttons/IconButton';
+import { Text } from '../Text';
 
 interface StackHeaderProps extends PropsWithChildren {
   title?: string;

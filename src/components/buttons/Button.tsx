@@ -2,9 +2,9 @@ import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native'
 
 import { createStyleHook, radii, sizes, spacing, useColors } from '@/theme';
 
-import { Icon, type IconName } from './Icon';
-import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { Icon, type IconName } from '../Icon';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
 
 interface ButtonProps {
   label: string;

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { sizes, spacing } from '@/theme';
 
-import { Text } from './Text';
-import { TextButton, type TextButtonProps } from './TextButton';
+import { TextButton, type TextButtonProps } from '../buttons/TextButton';
+import { Text } from '../Text';
 
 interface SectionProps extends PropsWithChildren {
   title: string;

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyleHook } from '@/theme';
 
-import { OfflineBanner } from './OfflineBanner';
+import { OfflineBanner } from '../feedback/OfflineBanner';
 
 /** The root of a screen: background, safe area, keyboard avoidance and the offline banner. */
 export function Screen({ children }: PropsWithChildren) {

@@ -2,9 +2,9 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { applyOpacity, type ColorName, radii, spacing, useColors } from '@/theme';
 
-import { Button } from './Button';
-import { Icon, type IconName } from './Icon';
-import { Text } from './Text';
+import { Button } from '../buttons/Button';
+import { Icon, type IconName } from '../Icon';
+import { Text } from '../Text';
 
 const SHORT_WINDOW_HEIGHT = 700;
 

@@ -2,8 +2,8 @@ import { StyleSheet } from 'react-native';
 
 import { sizes } from '@/theme';
 
-import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
 
 export interface TextButtonProps {
   label: string;

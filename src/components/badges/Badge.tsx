@@ -2,8 +2,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { applyOpacity, type ColorName, radii, spacing, useColors } from '@/theme';
 
-import { Icon, type IconName } from './Icon';
-import { Text } from './Text';
+import { Icon, type IconName } from '../Icon';
+import { Text } from '../Text';
 
 interface BadgeProps {
   label: string;

@@ -1,7 +1,7 @@
 import { createStyleHook, radii, sizes } from '@/theme';
 
-import { Icon, type IconName } from './Icon';
-import { Touchable } from './Touchable';
+import { Icon, type IconName } from '../Icon';
+import { Touchable } from '../Touchable';
 
 interface IconButtonProps {
   icon: IconName;

@@ -2,8 +2,8 @@ import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
 import { type ColorName, sizes } from '@/theme';
 
-import { Icon, type IconName } from './Icon';
-import { Touchable } from './Touchable';
+import { Icon, type IconName } from '../Icon';
+import { Touchable } from '../Touchable';
 
 interface InlineIconButtonProps {
   icon: IconName;

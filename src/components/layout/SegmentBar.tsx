@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/theme';
 
-import { SegmentedControl, type SegmentedControlProps } from './SegmentedControl';
+import { SegmentedControl, type SegmentedControlProps } from '../inputs/SegmentedControl';
 
 /** A `SegmentedControl` between a screen's header and its list. */
 export function SegmentBar<Value extends string>(props: SegmentedControlProps<Value>) {

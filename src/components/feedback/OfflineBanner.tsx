@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import { useIsOffline } from '@/stores/connectionStore';
 import { applyOpacity, createStyleHook, radii, spacing } from '@/theme';
 
-import { Icon } from './Icon';
-import { Text } from './Text';
+import { Icon } from '../Icon';
+import { Text } from '../Text';
 
 /** Renders nothing while online. */
 export function OfflineBanner() {

@@ -3,9 +3,9 @@ import { View } from 'react-native';
 import { createStyleHook, radii, sizes, spacing } from '@/theme';
 import { triggerHaptic } from '@/utils/haptics';
 
-import { Icon, type IconName } from './Icon';
-import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { Icon, type IconName } from '../Icon';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
 
 interface ChipProps {
   label: string;

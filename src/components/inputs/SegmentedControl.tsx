@@ -3,8 +3,8 @@ import { View } from 'react-native';
 import { createStyleHook, radii, sizes } from '@/theme';
 import { triggerHaptic } from '@/utils/haptics';
 
-import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
 
 export interface SegmentedControlProps<Value> {
   segments: { value: Value; label: string }[];

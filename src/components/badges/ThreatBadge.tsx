@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Threat } from '@/api/types';
 
 import { Badge } from './Badge';
-import type { IconName } from './Icon';
+import type { IconName } from '../Icon';
 
 export const THREAT_ICONS: Record<Threat, IconName> = {
   critical: 'warning',

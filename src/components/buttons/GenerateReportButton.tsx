@@ -5,7 +5,7 @@ import { useIsPro } from '@/hooks/useEntitlement';
 import { useIsOffline } from '@/stores/connectionStore';
 
 import { Button } from './Button';
-import { Text } from './Text';
+import { Text } from '../Text';
 
 /** Calls `onGenerate` for a Pro user and opens the paywall for a free one. Disabled offline. */
 export function GenerateReportButton({ onGenerate }: { onGenerate: () => void }) {
