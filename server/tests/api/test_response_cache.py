@@ -39,7 +39,6 @@ def test_loading_one_key_does_not_block_another(database):
         barrier.wait()
         return EMPTY_PAGE
 
-    assert asyncio.run(send_concurrent_requests(database, ["movements", "page"], load_body)) == [
-        200,
-        200,
-    ]
+    status_codes = asyncio.run(send_concurrent_requests(database, ["movements", "page"], load_body))
+
+    assert status_codes == [200, 200]

@@ -39,10 +39,8 @@ def test_same_wording_in_distant_cities_gives_separate_stories():
 
 
 def test_same_wording_in_different_countries_gives_separate_stories():
-    assert assign_stories("Flash floods kill 30 in Peru", "Flash floods kill 30 in Nepal") == [
-        "0",
-        "1",
-    ]
+    story_ids = assign_stories("Flash floods kill 30 in Peru", "Flash floods kill 30 in Nepal")
+    assert story_ids == ["0", "1"]
 
 
 def test_country_level_report_does_not_link_two_cities():

@@ -46,15 +46,21 @@ def test_disabled_source_is_not_polled(poll_source, create_source, network):
     assert network.requests == []
 
 
-def test_validators_are_sent_back_and_304_is_a_success(poll_source, clock, network):
+def test_validators_are_sent_back(poll_source, clock, network):
     poll_source(FEED, headers={"ETag": 'W/"1"', "Last-Modified": "Sat, 09 Jan 2027 11:00:00 GMT"})
     clock.advance_time(minutes=2)
 
-    source = poll_source(status_code=304)
+    poll_source(status_code=304)
 
     assert network.requests[1].headers["If-None-Match"] == 'W/"1"'
     assert network.requests[1].headers["If-Modified-Since"] == "Sat, 09 Jan 2027 11:00:00 GMT"
-    assert source.last_success_at == clock.now
+
+
+def test_304_is_a_success(poll_source, clock):
+    poll_source(FEED)
+    clock.advance_time(minutes=2)
+
+    assert poll_source(status_code=304).last_success_at == clock.now
 
 
 @pytest.mark.parametrize(("max_age", "expected_minutes"), [(10, 2), (300, 5), (86400, 15)])

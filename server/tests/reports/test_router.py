@@ -48,8 +48,11 @@ def test_region_without_items_is_refused(request_report):
     }
 
 
-def test_free_install_is_refused(client):
+def test_free_install_cannot_request_a_report(client):
     assert client.post("/reports", json={"region": "asia"}).status_code == 403
+
+
+def test_free_install_cannot_read_a_report(client):
     assert client.get(f"/reports/{uuid4()}").status_code == 403
 
 

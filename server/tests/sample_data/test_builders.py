@@ -15,11 +15,17 @@ def test_no_ticker_title_repeats_in_200_items():
     assert len({build_ticker_item(index, NOW).title for index in range(200)}) == 200
 
 
-def test_ticker_items_change_no_score():
+def build_ticker_texts():
     items = [build_ticker_item(index, NOW) for index in range(200)]
-    texts = [{"title": item.title, "summary": item.summary} for item in items]
-    assert {classify_threat(**text).threat for text in texts} == {"low"}
-    assert {has_activity_phrase(**text) for text in texts} == {False}
+    return [{"title": item.title, "summary": item.summary} for item in items]
+
+
+def test_ticker_items_are_low():
+    assert {classify_threat(**text).threat for text in build_ticker_texts()} == {"low"}
+
+
+def test_ticker_items_have_no_activity_phrase():
+    assert {has_activity_phrase(**text) for text in build_ticker_texts()} == {False}
 
 
 def test_quakes_include_one_explosion():

@@ -5,12 +5,11 @@ import uuid
 
 import httpx
 import pytest
-from cryptography.hazmat.primitives.asymmetric import ec
-from cryptography.hazmat.primitives.serialization import Encoding, NoEncryption, PrivateFormat
 from pydantic import SecretStr
 
 from dev.config import ADMIN_TOKEN
 from tests.support.feeds import build_item, build_rss
+from tests.support.keys import write_private_key
 from tests.support.ports import LOOPBACK_HOST, find_free_port, is_port_open
 from tests.system.services import PROCESS_CONTEXT, SharedClock, run_service, serve_api
 from tests.system.upstream import Response, run_upstream
@@ -39,9 +38,8 @@ def setting_overrides():
 
 @pytest.fixture
 def settings(settings, setting_overrides, upstream, tmp_path):
-    key = ec.generate_private_key(ec.SECP256R1())
     key_path = tmp_path / "apns.p8"
-    key_path.write_bytes(key.private_bytes(Encoding.PEM, PrivateFormat.PKCS8, NoEncryption()))
+    write_private_key(key_path)
     system_settings = {
         "admin_token": SecretStr(ADMIN_TOKEN),
         "apns_key_id": "KEY",

@@ -42,15 +42,22 @@ def test_updated_at_advances_while_scores_are_unchanged(pro_client, context, clo
     assert timestamps == ["2027-01-09T12:00:00Z", "2027-01-09T12:01:00Z"]
 
 
-def test_pair_detail_has_counts_and_scored_items_newest_first(pro_client, context, create_item):
+@pytest.fixture
+def pair_detail(pro_client, context, create_item):
     create_item(id="older", countries=["IR", "IL"], threat=Threat.CRITICAL)
     create_item(id="newer", countries=["IR", "IL"], threat=Threat.MEDIUM)
     create_item(id="low", countries=["IR", "IL"], threat=Threat.LOW)
     create_item(id="other-pair", countries=["IR", "US"], threat=Threat.HIGH)
     refresh_tension(context)
-    body = pro_client.get("/tension/pairs/IR-IL").json()
-    assert body["pair"]["counts"] == {"critical": 1, "high": 0, "medium": 1}
-    assert [item["id"] for item in body["relatedNews"]] == ["newer", "older"]
+    return pro_client.get("/tension/pairs/IR-IL").json()
+
+
+def test_pair_detail_counts_its_items_by_threat(pair_detail):
+    assert pair_detail["pair"]["counts"] == {"critical": 1, "high": 0, "medium": 1}
+
+
+def test_pair_detail_lists_its_scored_items_newest_first(pair_detail):
+    assert [item["id"] for item in pair_detail["relatedNews"]] == ["newer", "older"]
 
 
 def test_pair_outside_catalog_is_not_found(pro_client, context):

@@ -70,7 +70,7 @@ def _find_header(text: str, expected_columns: Sequence[str]) -> Header:
 def _split_header(line: str, delimiter: str) -> list[str]:
     trimmed_line = line[:MAX_HEADER_LENGTH].rstrip(f"{delimiter} \r\n")
     cells = next(csv.reader([trimmed_line], delimiter=delimiter, skipinitialspace=True))
-    return list(map(_to_identifier, cells))
+    return list(map(_normalize_identifier, cells))
 
 
 def _read_rows(text: str, header: Header) -> Iterator[tuple[str, list[str]]]:
@@ -101,7 +101,7 @@ def _map_cells(cells: Sequence[str], header: Header) -> dict[str, str]:
     }
 
 
-def _to_identifier(text: str) -> str:
+def _normalize_identifier(text: str) -> str:
     """Convert "Middle East" to "middle_east"."""
     return "_".join(re.findall(r"\w+", text.lower()))
 
@@ -113,9 +113,9 @@ def _normalize_coordinate(text: str) -> str:
 
 _NORMALIZERS: dict[str, Callable[[str], str]] = {
     "country_code": str.upper,
-    "kind": _to_identifier,
+    "kind": _normalize_identifier,
     "latitude": _normalize_coordinate,
     "longitude": _normalize_coordinate,
-    "ownership": _to_identifier,
-    "region": _to_identifier,
+    "ownership": _normalize_identifier,
+    "region": _normalize_identifier,
 }

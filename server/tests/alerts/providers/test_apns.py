@@ -3,8 +3,9 @@ import jwt
 import pytest
 from structlog.testing import capture_logs
 
-from tests.alerts.fake_provider import DISCONNECT, NO_RESPONSE, write_private_key
+from tests.alerts.fake_provider import DISCONNECT, NO_RESPONSE
 from tests.support.fakes import NOW
+from tests.support.keys import write_private_key
 from watchfloor.alerts import dispatcher, outbox
 from watchfloor.alerts.models import CredentialRejectionRecord, DeliveryRecord, PushTokenRecord
 from watchfloor.settings import Settings

@@ -92,8 +92,9 @@ def _parse_match(match: re.Match[str]) -> PhraseMatch[DeathToll]:
     word_count = len(match[0].split())
     count = match["count"]
     multiplier = _MULTIPLIERS.get(match["multiplier"], 1)
+    number = " ".join(filter(None, match.group("count", "multiplier")))
     toll = DeathToll(
         death_count=(_NUMBER_WORDS.get(count) or int(count)) * multiplier,
-        keywords=(match[0],) if word_count <= MAX_KEYWORD_WORD_COUNT else (match["word"], count),
+        keywords=(match[0],) if word_count <= MAX_KEYWORD_WORD_COUNT else (match["word"], number),
     )
     return PhraseMatch(start, start + word_count, toll)
