@@ -36,6 +36,7 @@ async function launchApp() {
   );
   await app.launchAt('saved');
   await advanceTime();
+  return app;
 }
 
 function emitEvent(addListener, event) {
@@ -44,10 +45,11 @@ function emitEvent(addListener, event) {
 
 test('the tap that cold-starts the app opens its article, at that launch only', async () => {
   mockLastResponse = { notification: NOTIFICATION };
-  await launchApp();
+  const app = await launchApp();
   expect(await screen.findByText(ARTICLE_SUMMARY)).toBeOnTheScreen();
 
-  await launchApp();
+  await app.launchAt('saved');
+  await advanceTime();
   expect(screen.queryByText(ARTICLE_SUMMARY)).toBeNull();
 });
 
