@@ -1,7 +1,7 @@
 import type { ApiClient } from './client';
 import type { Schemas } from './types';
 
-export type AlertEstimate = Schemas['AlertEstimate'];
+type AlertEstimate = Schemas['AlertEstimate'];
 export type AlertFilters = Schemas['AlertFilters'];
 export type AlertPreferences = Schemas['AlertPreferences'];
 export type AlertThreshold = Schemas['AlertThreshold'];

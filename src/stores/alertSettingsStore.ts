@@ -3,7 +3,7 @@ import { create } from 'zustand';
 import type { AlertThreshold, QuietHours } from '@/api/alerts';
 import { type Region, REGIONS } from '@/api/types';
 
-export interface AlertSettings {
+interface AlertSettings {
   /** `denied`: the user turned alerts on, and the system permission is missing. */
   status: 'off' | 'on' | 'denied';
   threshold: AlertThreshold;
