@@ -14,6 +14,8 @@ def find_death_counts(text):
         ("Blast kills at least 25", [25]),
         ("More than 1,400 people feared dead", [1400]),
         ("Death toll from the floods climbs to 2,000", [2000]),
+        ("Death toll rises to 2,012", [2012]),
+        ("Earthquake kills 1,950", [1950]),
         ("Seven soldiers killed", [7]),
         ("Twenty-two die in stampede", [20]),
         ("Dozens killed in raid", [24]),

@@ -19,9 +19,11 @@ _NUMBER_WORDS = {
     **{"dozens": 24, "scores": 40, "hundreds": 200, "thousands": 2000},
 }
 _NON_PERSON_UNITS = "years?|months?|weeks?|days?|hours?|percent|per|million|km|miles?|birds|cattle"
+# "The 2019 attack killed" names a year. "Kills 2,019" and "toll rises to 2,019" cannot.
+_NOT_YEAR = r"(?!(?:19|20)(?!00)\d\d\b)"
 # The possessive "?+" keeps "two hundred cattle" from backtracking to a count of two.
 _COUNT = (
-    rf"(?!(?:19|20)(?!00)\d\d\b)(?P<count>[0-9]{{1,6}}|{'|'.join(_NUMBER_WORDS)})"
+    rf"(?P<count>[0-9]{{1,6}}|{'|'.join(_NUMBER_WORDS)})"
     rf"(?:(?<=[a-z]) (?P<multiplier>{'|'.join(_MULTIPLIERS)})\b)?+"
     rf"(?: (?:{_UNITS}))?\b(?!\.\d| (?:{_NON_PERSON_UNITS})\b)"
 )
@@ -47,9 +49,12 @@ _NOT_DESIGNATION = "".join(
     rf"(?<!\b{word} )" for word in ("aged", "boeing", "covid", "f", "flight", "mig", "su")
 )
 _PATTERNS = (
-    re.compile(rf"\b(?P<word>kill(?:s|ed|ing)?|massacred?) {_QUALIFIER}{_COUNT}{_NOT_SURVIVORS}"),
     re.compile(
-        rf"(?<![\w.]){_NOT_DESIGNATION}(?:over |about )?{_COUNT} {_NOUN_PHRASE}"
+        rf"\b(?P<word>kill(?:s|ed|ing)?|massacred?) (?:(?<=kills )|{_NOT_YEAR})"
+        rf"{_QUALIFIER}{_COUNT}{_NOT_SURVIVORS}"
+    ),
+    re.compile(
+        rf"(?<![\w.]){_NOT_DESIGNATION}(?:over |about )?{_NOT_YEAR}{_COUNT} {_NOUN_PHRASE}"
         r"(?P<word>killed|dead|die|died|deaths|fatalities|massacred)\b"
     ),
     re.compile(
