@@ -1,6 +1,6 @@
 import { countries, getEmojiFlag, type TCountryCode } from 'countries-list';
 
-import { matchesSearch } from './text';
+import { containsPhrase, matchesSearch } from './text';
 
 function isCountryCode(code: string): code is TCountryCode {
   return code in countries;
@@ -15,11 +15,15 @@ export function getCountryFlag(code: string): string {
   return isCountryCode(code) ? getEmojiFlag(code) : '';
 }
 
-/** Returns the codes of the countries whose name or alias matches `query`, shortest name first. */
+/**
+ * Returns the codes of the countries that match `query`, shortest name first. An alias counts only
+ * when it is typed in full: "Sudan" must not find Mali by its former name, "French Sudan".
+ */
 export function searchCountries(query: string): string[] {
   return Object.entries(countries)
-    .filter(([, { name, alias = [] }]) =>
-      [name, ...alias].some((text) => matchesSearch(text, query)),
+    .filter(
+      ([, { name, alias = [] }]) =>
+        matchesSearch(name, query) || alias.some((text) => containsPhrase(query, text)),
     )
     .sort(([, first], [, second]) => first.name.length - second.name.length)
     .map(([code]) => code);

@@ -17,6 +17,12 @@ test('a country is found by another of its names', async () => {
   expect(screen.getByText('Türkiye')).toBeOnTheScreen();
 });
 
+test('part of a former name finds no country', async () => {
+  await launchAndType('Sudan');
+
+  expect(screen.queryByText('Mali')).not.toBeOnTheScreen();
+});
+
 test('an entry can be removed', async () => {
   await launchAndType('Sudan');
   fireEvent.press(screen.getByText('Sudan'));
