@@ -40,10 +40,8 @@ export const paywall = {
   messages: {
     pending: 'Your payment is waiting for approval. Pro unlocks as soon as the store confirms it.',
     cancelled: 'Cancelled. You have not been charged.',
-    nothingToRestore:
-      'No subscription to restore. Check that this phone uses the store account that you paid with.',
-    unconfirmed:
-      'Your purchase is safe with the store, but we could not confirm it yet. Pro unlocks by itself as soon as we can.',
+    nothingToRestore: 'No subscription to restore. Check which store account this phone uses.',
+    unconfirmed: 'Your purchase is safe. Pro unlocks by itself as soon as we can confirm it.',
     rejected:
       'We could not verify this purchase. Try Restore later. If you were charged and Pro stays locked, ask the store for a refund.',
     storeError: 'The store could not complete this. Your plan has not changed. Try again.',

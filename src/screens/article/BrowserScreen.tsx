@@ -1,26 +1,27 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { NewsItem } from '@/api/types';
 import { IconButton } from '@/components/buttons/IconButton';
 import { EmptyState } from '@/components/feedback/EmptyState';
-import { Skeleton } from '@/components/feedback/Skeleton';
+import { GlassView } from '@/components/GlassView';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
 import { StackHeader } from '@/components/layout/StackHeader';
+import { Text } from '@/components/Text';
 import { useDependencies } from '@/dependencies';
 import { useNewsItem } from '@/hooks/useNewsItem';
 import type { RootScreenProps } from '@/navigation/types';
-import { createStyleHook } from '@/theme';
+import { radii, spacing, useColors } from '@/theme';
 import { openExternalUrl } from '@/utils/openExternalUrl';
 
 import { ArticlePlaceholder } from './ArticlePlaceholder';
 
 function SourcePage({ url, onNavigate }: { url: string; onNavigate: (url: string) => void }) {
   const { t } = useTranslation();
-  const styles = useStyles();
+  const colors = useColors();
   const { WebView } = useDependencies();
   const paddingBottom = useSafeAreaInsets().bottom;
   const [isLoading, setIsLoading] = useState(true);
@@ -56,7 +57,12 @@ function SourcePage({ url, onNavigate }: { url: string; onNavigate: (url: string
         onError={() => setHasFailed(true)}
         onNavigationStateChange={(state) => onNavigate(state.url)}
       />
-      {isLoading && <Skeleton style={styles.loadingBar} />}
+      {isLoading && (
+        <GlassView style={styles.loadingIndicator}>
+          <ActivityIndicator color={colors.link} aria-hidden />
+          <Text variant="label">{t('common.loading')}</Text>
+        </GlassView>
+      )}
     </View>
   );
 }
@@ -84,7 +90,17 @@ export function BrowserScreen({ route }: RootScreenProps<'Browser'>) {
   return item ? <Browser item={item} /> : <ArticlePlaceholder error={error} onRetry={refetch} />;
 }
 
-const useStyles = createStyleHook((colors) => ({
+const styles = StyleSheet.create({
   page: { flex: 1 },
-  loadingBar: { position: 'absolute', left: 0, right: 0, height: 3, backgroundColor: colors.link },
-}));
+  loadingIndicator: {
+    position: 'absolute',
+    top: spacing.md,
+    alignSelf: 'center',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.pill,
+  },
+});

@@ -1,4 +1,5 @@
-import { useEffect, useRef, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   type LayoutChangeEvent,
@@ -15,36 +16,52 @@ import { updateFeedFilter, useFeedFilterStore } from '@/stores/feedFilterStore';
 import { countWatchlistEntries, useWatchlistStore } from '@/stores/watchlistStore';
 import { spacing } from '@/theme';
 
-export function FeedChips() {
+type Scope = 'all' | 'watchlist' | Region;
+
+function ScopeChip({ scope, isSelected }: { scope: Scope; isSelected: boolean }) {
   const { t } = useTranslation();
-  const { region: selectedRegion, isWatchlistOnly } = useFeedFilterStore();
+  const isWatchlist = scope === 'watchlist';
+  const region = scope === 'all' || isWatchlist ? null : scope;
+  const watchlistIcon = isSelected ? 'star' : 'star-outline';
+  const scopeLabel = t(isWatchlist ? 'watchlist.title' : 'feed.allRegions');
+
+  return (
+    <Chip
+      role="radio"
+      icon={isWatchlist ? watchlistIcon : undefined}
+      label={region ? t(`common.regions.${region}`) : scopeLabel}
+      isSelected={isSelected}
+      onPress={() => updateFeedFilter({ region, isWatchlistOnly: isWatchlist })}
+    />
+  );
+}
+
+export function FeedChips() {
+  const { region, isWatchlistOnly } = useFeedFilterStore();
   const hasWatchlist = useWatchlistStore(countWatchlistEntries) > 0;
+  const scopes: Scope[] = hasWatchlist
+    ? ['all', 'watchlist', ...REGIONS]
+    : ['all', ...REGIONS, 'watchlist'];
+  const selectedScope = isWatchlistOnly ? 'watchlist' : (region ?? 'all');
+
   const windowWidth = useWindowDimensions().width;
   const isMotionReduced = useReducedMotion();
   const scrollRef = useRef<ScrollView>(null);
-  const [chipCenters, setChipCenters] = useState<Partial<Record<Region, number>>>({});
-  const selectedCenter = (selectedRegion && chipCenters[selectedRegion]) ?? 0;
+  const [chipCenters, setChipCenters] = useState<Partial<Record<Scope, number>>>({});
+  const selectedCenter = chipCenters[selectedScope] ?? 0;
 
   // "Related news" on the map can select a chip that is off screen.
-  useEffect(() => {
-    const x = Math.max(0, selectedCenter - windowWidth / 2);
-    scrollRef.current?.scrollTo({ x, animated: !isMotionReduced });
-  }, [isMotionReduced, selectedCenter, windowWidth]);
-
-  function recordChipCenter(region: Region, event: LayoutChangeEvent): void {
-    const { x, width } = event.nativeEvent.layout;
-    setChipCenters((centers) => ({ ...centers, [region]: x + width / 2 }));
-  }
-
-  const watchlistChip = (
-    <Chip
-      role="radio"
-      icon={isWatchlistOnly ? 'star' : 'star-outline'}
-      label={t('watchlist.title')}
-      isSelected={isWatchlistOnly}
-      onPress={() => updateFeedFilter({ region: null, isWatchlistOnly: true })}
-    />
+  useFocusEffect(
+    useCallback(() => {
+      const x = Math.max(0, selectedCenter - windowWidth / 2);
+      scrollRef.current?.scrollTo({ x, animated: !isMotionReduced });
+    }, [isMotionReduced, selectedCenter, windowWidth]),
   );
+
+  function recordChipCenter(scope: Scope, event: LayoutChangeEvent): void {
+    const { x, width } = event.nativeEvent.layout;
+    setChipCenters((centers) => ({ ...centers, [scope]: x + width / 2 }));
+  }
 
   return (
     <View>
@@ -55,24 +72,11 @@ export function FeedChips() {
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.content}
       >
-        <Chip
-          role="radio"
-          label={t('feed.allRegions')}
-          isSelected={selectedRegion === null && !isWatchlistOnly}
-          onPress={() => updateFeedFilter({ region: null, isWatchlistOnly: false })}
-        />
-        {hasWatchlist && watchlistChip}
-        {REGIONS.map((region) => (
-          <View key={region} onLayout={(event) => recordChipCenter(region, event)}>
-            <Chip
-              role="radio"
-              label={t(`common.regions.${region}`)}
-              isSelected={region === selectedRegion}
-              onPress={() => updateFeedFilter({ region, isWatchlistOnly: false })}
-            />
+        {scopes.map((scope) => (
+          <View key={scope} onLayout={(event) => recordChipCenter(scope, event)}>
+            <ScopeChip scope={scope} isSelected={scope === selectedScope} />
           </View>
         ))}
-        {!hasWatchlist && watchlistChip}
       </ScrollView>
     </View>
   );

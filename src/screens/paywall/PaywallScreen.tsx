@@ -39,7 +39,7 @@ export function PaywallScreen({ navigation }: RootScreenProps<'Paywall'>) {
 
   return (
     <View style={[styles.screen, { paddingLeft: insets.left, paddingRight: insets.right }]}>
-      <ScrollView>
+      <ScrollView tabIndex={0}>
         <PaywallHeader />
         <View style={styles.body}>
           {areBenefitsFirst && <BenefitList />}

@@ -88,7 +88,7 @@ export function MapSheet({
             </View>
             <IconButton icon="close" accessibilityLabel={t('common.close')} onPress={onClose} />
           </View>
-          <ScrollView key={title} contentContainerStyle={styles.content}>
+          <ScrollView key={title} tabIndex={0} contentContainerStyle={styles.content}>
             {children}
           </ScrollView>
           <LinearGradient colors={[applyOpacity(surface, 0), surface]} style={styles.fade} />
