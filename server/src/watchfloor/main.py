@@ -1,5 +1,7 @@
 """The production entry of the API."""
 
+import gc
+
 import uvicorn
 from fastapi import FastAPI
 from starlette.types import ASGIApp
@@ -19,6 +21,8 @@ def create_production_app() -> FastAPI:
 
 
 def run_server(app: ASGIApp, *, host: str, port: int) -> None:
+    # Each full collection would otherwise stall all requests to scan the imported modules.
+    gc.freeze()
     uvicorn.run(
         app,
         host=host,
