@@ -59,7 +59,7 @@ def _build_match(
         NewsCountryRecord.country.in_(watchlist.countries)
     )
     if phrases := [phrase for phrase in map(split_words, watchlist.keywords) if phrase]:
-        text_matches = select_text_matches(session, words=[], phrases=phrases)
+        text_matches = select_text_matches(session, words=[], phrase_groups=[phrases])
         recent_matches = text_matches.where(text_matches.selected_columns[0] >= min_sort_key)
         return is_match | NewsItemRecord.sort_key.in_(recent_matches.correlate(None))
     return is_match

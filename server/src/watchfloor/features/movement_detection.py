@@ -5,12 +5,18 @@ import re
 from watchfloor.classification.tokens import tokenize_text
 from watchfloor.features.attributes import MovementKind
 
-_FORCES = (
-    r"troops|soldiers|marines|paratroopers|special forces|brigades?|battalions?|battlegroups?"
-    r"|warships?|destroyers?|frigates?|submarines?|(?:naval|navy) (?:ships?|vessels?|task force)"
-    r"|aircraft carriers?|strike group|(?:us|navy) carrier|fighter jets|warplanes|bombers|f \d\ds?"
-    r"|^carrier|tanks|artillery|missile (?:systems?|batter(?:y|ies))|air defen[cs]es?"
+_FORCE_NOUNS = (
+    "troops|soldiers|marines|paratroopers|special forces|brigade|brigades|battalion|battalions"
+    "|battlegroup|battlegroups|warship|warships|destroyer|destroyers|frigate|frigates|submarine"
+    "|submarines|strike group|fighter jets|warplanes|bombers|tanks|artillery"
 )
+_FORCE_COMPOUNDS = (
+    r"(?:naval|navy) (?:ships?|vessels?|task force)|aircraft carriers?|(?:us|navy) carrier"
+    r"|^carrier|f \d\ds?|missile (?:systems?|batter(?:y|ies))|air defen[cs]es?"
+)
+# Each of _FORCE_COMPOUNDS contains one of these words.
+_FORCE_COMPOUND_WORDS = "naval|navy|carrier|carriers|f|missile|air"
+_FORCES = f"{_FORCE_NOUNS}|{_FORCE_COMPOUNDS}"
 _SENDING_VERBS = (
     "deploy|deploys|deployed|deploying|redeploys|send|sends|sent|sending|dispatches|moves|masses"
 )
@@ -48,10 +54,11 @@ _NON_FACTUAL = re.compile(
 )
 _DESTINATION = re.compile(r"\b(?:to|into) (.+?)(?:[,:;–—]| (?:-|as|after|amid) |$)", re.IGNORECASE)
 
-# Every title that a pattern matches contains one of these, so the text index can find candidates.
-SEARCH_PHRASES = sorted(
-    {*_SENDING_VERBS.split("|"), *_MOVING_VERBS.split("|"), *_EXERCISE_NOUNS.split("|"), _WAR_GAMES}
-)
+# A title that a pattern matches has a phrase of each group, so the text index can find candidates.
+SEARCH_PHRASE_GROUPS = [
+    [phrase.split() for phrase in "|".join([*phrases, _EXERCISE_NOUNS, _WAR_GAMES]).split("|")]
+    for phrases in [(_SENDING_VERBS, _MOVING_VERBS), (_FORCE_NOUNS, _FORCE_COMPOUND_WORDS)]
+]
 
 
 def detect_movement(title: str) -> MovementKind | None:

@@ -9,7 +9,7 @@ from watchfloor.enums import LocationPrecision
 from watchfloor.features.geojson import Point
 from watchfloor.features.layers import Layer
 from watchfloor.features.movement_detection import (
-    SEARCH_PHRASES,
+    SEARCH_PHRASE_GROUPS,
     detect_movement,
     extract_destination,
 )
@@ -31,7 +31,7 @@ def list_reported_movements(session: Session, *, now: datetime) -> MovementList:
 
 def _find_sort_keys(session: Session, *, now: datetime) -> list[int]:
     """Return the newest located report of each story, newest first."""
-    matches = select_text_matches(session, words=[], phrases=list(map(str.split, SEARCH_PHRASES)))
+    matches = select_text_matches(session, words=[], phrase_groups=SEARCH_PHRASE_GROUPS)
     # Only a bound on the text index's own key limits its scan to the window.
     index_key = matches.selected_columns[0]
     candidates = session.execute(

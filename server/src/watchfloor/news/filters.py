@@ -8,7 +8,7 @@ from sqlalchemy.orm import Session
 from watchfloor.database import is_sqlite
 from watchfloor.news.models import NewsCountryRecord, NewsItemRecord
 from watchfloor.news.schemas import NewsQuery
-from watchfloor.news.search import FTS_TABLE, select_text_matches, split_words
+from watchfloor.news.search import FTS_TABLE, PhraseGroup, select_text_matches, split_words
 
 
 def find_sort_keys(session: Session, query: NewsQuery, *, limit: int) -> list[int]:
@@ -42,14 +42,14 @@ def _select_matches(
     query: NewsQuery,
     *,
     countries: Sequence[str] = (),
-    phrases: Sequence[Sequence[str]] = (),
+    phrases: PhraseGroup = (),
 ) -> Select[int]:
     words = split_words(query.q)
     regions = {query.region} if query.region else set()
     threats = set(query.threat)
     uses_fts_table = is_sqlite(session) and bool(words or phrases or countries)
     if words or phrases:
-        statement = select_text_matches(session, words=words, phrases=phrases)
+        statement = select_text_matches(session, words=words, phrase_groups=[phrases])
     else:
         statement = select(FTS_TABLE.c.rowid if uses_fts_table else NewsItemRecord.sort_key)
 

@@ -25,6 +25,9 @@ FTS_TABLE = table(
     *map(column, ("search_text", "region", "threat", "countries")),
 )
 
+# A group matches if any of its phrases does. A phrase is a sequence of adjacent words.
+PhraseGroup = Sequence[Sequence[str]]
+
 
 @dataclass(frozen=True)
 class QuerySyntax:
@@ -49,27 +52,27 @@ def split_words(text: str) -> list[str]:
 
 
 def select_text_matches(
-    session: Session, *, words: Sequence[str], phrases: Sequence[Sequence[str]] = ()
+    session: Session, *, words: Sequence[str], phrase_groups: Sequence[PhraseGroup]
 ) -> Select[int]:
-    """Select the sort_key of items that have all words (the last as a prefix) and any phrase."""
+    """Select the sort_key of items with all words (the last as a prefix) and phrase_groups."""
     if is_sqlite(session):
         return (
             select(FTS_TABLE.c.rowid)
             .join_from(FTS_TABLE, NewsItemRecord, NewsItemRecord.sort_key == FTS_TABLE.c.rowid)
-            .where(FTS_TABLE.c.search_text.match(_build_query(FTS5_SYNTAX, words, phrases)))
+            .where(FTS_TABLE.c.search_text.match(_build_query(FTS5_SYNTAX, words, phrase_groups)))
         )
     # The configuration is a literal because the expression has to equal the index's.
     configuration = literal_column("'simple'", NewsItemRecord.search_text.type)
     document = func.to_tsvector(configuration, NewsItemRecord.search_text)
-    query = func.to_tsquery(configuration, _build_query(TSQUERY_SYNTAX, words, phrases))
+    query = func.to_tsquery(configuration, _build_query(TSQUERY_SYNTAX, words, phrase_groups))
     return select(NewsItemRecord.sort_key).where(document.bool_op("@@")(query))
 
 
 def _build_query(
-    syntax: QuerySyntax, words: Sequence[str], phrases: Sequence[Sequence[str]]
+    syntax: QuerySyntax, words: Sequence[str], phrase_groups: Sequence[PhraseGroup]
 ) -> str:
     terms = [*map(syntax.word.format, words[:-1]), *map(syntax.prefix.format, words[-1:])]
-    if phrases:
+    for phrases in filter(None, phrase_groups):
         options = (syntax.followed_by.join(map(syntax.word.format, phrase)) for phrase in phrases)
         terms.append(f"({syntax.disjunction.join(options)})")
     return syntax.conjunction.join(terms)
