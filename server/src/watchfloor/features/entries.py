@@ -24,7 +24,7 @@ class Credit(CatalogModel):
 
     name: Label
     scope: Label = Field(description="The facts that entries were checked for against this source.")
-    licence: Label
+    licence: str
     url: str = Field(pattern=r"^https://")
 
 
