@@ -1,5 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 
+import { findSeriousViolations } from './accessibility';
 import { expect, test } from './fixtures';
 import { SCENARIO_KEY_PREFIX } from '../../dev/scenario/scenarioSetting';
 
@@ -58,7 +59,7 @@ export async function swipeElement(target: Locator, distance: { x?: number; y?: 
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [], timestamp });
 }
 
-/** Writes screenshots/<project>/<name>.png once two consecutive frames are equal. */
+/** Writes screenshots/<project>/<name>.png once the screen is still, and checks it with axe. */
 export async function captureScreen(page: Page, name: string) {
   const path = `screenshots/${test.info().project.name}/${name}.png`;
   const maxAttemptCount = 6;
@@ -66,7 +67,8 @@ export async function captureScreen(page: Page, name: string) {
 
   for (let attempt = 0; attempt < maxAttemptCount; attempt += 1) {
     const image = await page.screenshot({ path, animations: 'disabled' });
-    if (previousImage?.equals(image)) return;
+    if (previousImage?.equals(image)) break;
     previousImage = image;
   }
+  expect.soft(await findSeriousViolations(page), `axe on ${name}`).toEqual([]);
 }

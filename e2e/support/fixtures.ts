@@ -1,5 +1,9 @@
 import { expect, test as base } from '@playwright/test';
 
+// Chromium logs the requests that a test makes fail, and Reanimated notes Reduce Motion.
+const EXPECTED_MESSAGE =
+  /^(Failed to load resource|WebSocket connection to|\[Reanimated] Reduced motion)/;
+
 export interface AppOptions {
   appearance: 'dark' | 'light';
   safeArea: { top: number; bottom: number };
@@ -18,10 +22,14 @@ export const test = base.extend<AppOptions>({
       }
     }, appearance);
 
-    const pageErrors: Error[] = [];
-    page.on('pageerror', (error) => pageErrors.push(error));
+    const loggedProblems: string[] = [];
+    page.on('pageerror', (error) => loggedProblems.push(error.message));
+    page.on('console', (message) => {
+      const isProblem = message.type() === 'error' || message.type() === 'warning';
+      if (isProblem && !EXPECTED_MESSAGE.test(message.text())) loggedProblems.push(message.text());
+    });
     await runTest(page);
-    expect(pageErrors).toEqual([]);
+    expect(loggedProblems).toEqual([]);
   },
 });
 
