@@ -2,6 +2,7 @@ import '@expo/metro-runtime';
 import './preview/preview.css';
 
 import { registerRootComponent } from 'expo';
+import { enableScreens } from 'react-native-screens';
 
 import { App } from '@/App';
 import { setAppearance } from '@/stores/preferencesStore';
@@ -21,6 +22,8 @@ if (location.pathname === REINSTALL_PATH) {
 } else if (window.innerWidth >= MIN_FRAME_WINDOW_WIDTH) {
   registerRootComponent(PreviewFrame);
 } else {
+  // A phone detaches inactive tabs by default, and a browser does not.
+  enableScreens();
   setAppearance(initialAppearanceSetting.getValue());
   const dependencies = createBrowserDependencies();
   registerRootComponent(() => <App dependencies={dependencies} />);

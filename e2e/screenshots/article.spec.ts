@@ -19,6 +19,7 @@ test('article and in-app browser', async ({ page }) => {
   await captureScreen(page, 'article');
 
   await getButton(page, 'Save').tap();
+  await expect(getButton(page, 'Saved')).toBeVisible();
   await page
     .getByRole('checkbox', { name: /^Follow / })
     .first()

@@ -4,7 +4,7 @@ import { getButton } from './app';
 import { subscribeToPro } from './billing';
 import { expect } from './fixtures';
 
-export function getMarkers(page: Page) {
+function getMarkers(page: Page) {
   return page.getByTestId('map-marker');
 }
 

@@ -93,7 +93,7 @@ export function Sheet({ title, isOpen, onClose, children }: SheetProps) {
       handleComponent={SheetHandle}
       onDismiss={handleDismiss}
     >
-      <BottomSheetScrollView>
+      <BottomSheetScrollView tabIndex={0}>
         <View
           role="dialog"
           aria-modal
