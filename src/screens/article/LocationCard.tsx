@@ -33,6 +33,11 @@ export function LocationCard({ item, location }: LocationCardProps) {
   const navigation = useNavigation();
   const countryName = location.country && getCountryName(location.country);
   const isCountryLevel = location.precision === 'country';
+  const markerProps = {
+    center: location,
+    longitudeSpan: MAP_LONGITUDE_SPAN,
+    markerColor: colors[item.threat],
+  };
   const description = joinDetails(
     location.name,
     isCountryLevel ? t('article.countryLevel') : countryName,
@@ -50,10 +55,8 @@ export function LocationCard({ item, location }: LocationCardProps) {
       <Card isPadded={false}>
         <StaticMap
           height={MAP_HEIGHT}
-          center={location}
-          longitudeSpan={isCountryLevel ? undefined : MAP_LONGITUDE_SPAN}
           countryCode={location.country ?? undefined}
-          markerColor={colors[item.threat]}
+          {...(!isCountryLevel && markerProps)}
         />
         <View style={styles.caption}>
           <Icon name={PRECISION_ICONS[location.precision]} size={16} color="textSecondary" />
