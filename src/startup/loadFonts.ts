@@ -1,5 +1,4 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { IBMPlexMono_500Medium } from '@expo-google-fonts/ibm-plex-mono/500Medium';
 import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
@@ -12,7 +11,6 @@ import { fontFamilies } from '@/theme';
 export function loadFonts(): Promise<void> {
   return loadAsync({
     ...Ionicons.font,
-    ...MaterialCommunityIcons.font,
     [fontFamilies.regular]: Inter_400Regular,
     [fontFamilies.medium]: Inter_500Medium,
     [fontFamilies.semibold]: Inter_600SemiBold,

@@ -5,7 +5,7 @@ import { joinDetails } from '@/utils/text';
 import { formatUtcDay } from '@/utils/time';
 
 import { getSubtitle, getTypeLabel } from './itemLabels';
-import { LayerTile } from './LayerIcon';
+import { LayerTile } from './LayerTile';
 import type { MapItem } from './mapItems';
 
 const TILE_SIZE = 36;

@@ -1,4 +1,3 @@
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -14,6 +13,8 @@ import { useConnectionStore, useIsOffline } from '@/stores/connectionStore';
 import { radii, sizes, spacing, useColors } from '@/theme';
 import { joinSentences } from '@/utils/text';
 import { formatUtcTime } from '@/utils/time';
+
+import { MapIcon } from './MapIcon';
 
 const CLOCK_INTERVAL_MS = 5000;
 /** In a narrower window, at font scale 1, the app's name does not fit beside the clock. */
@@ -38,7 +39,7 @@ function StatusPill() {
       aria-label={joinSentences(t('common.appName'), t(`map.connection.${connection}`), time)}
       style={styles.pill}
     >
-      <MaterialCommunityIcons name="radar" size={20} color={colors.link} aria-hidden />
+      <MapIcon name="radar" size={20} color={colors.link} />
       <View style={!isStacked && styles.inlineText}>
         <Text
           variant={isStacked ? 'label' : 'headline'}

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { applyOpacity, radii, useColors } from '@/theme';
 import { storyColors, useLayerColors } from '@/theme/layerColors';
 
-import { LayerIcon } from '../LayerIcon';
+import { MapIcon } from '../MapIcon';
 import type { PointItem, StoryPin } from '../mapItems';
 
 const SITE_DIAMETER = 22;
@@ -70,7 +70,7 @@ export const PointSymbol = memo(function PointSymbol({
         fillColor={applyOpacity(color, 0.3)}
       >
         <Circle diameter={HIGHLIGHTED_SITE_DIAMETER} fillColor={color} strokeColor={colors.surface}>
-          <LayerIcon layer={item.layer} size={18} color={colors.surface} />
+          <MapIcon name={item.layer} size={18} color={colors.surface} />
         </Circle>
       </Circle>
     );
@@ -87,7 +87,7 @@ export const PointSymbol = memo(function PointSymbol({
   }
   return (
     <Circle diameter={SITE_DIAMETER} fillColor={colors.surface} strokeColor={color}>
-      <LayerIcon layer={item.layer} size={13} color={color} />
+      <MapIcon name={item.layer} size={13} color={color} />
     </Circle>
   );
 });

@@ -9,7 +9,7 @@ import { FeatureDetails } from './FeatureDetails';
 import { MapSheet } from './MapSheet';
 import { getSubtitle } from '../itemLabels';
 import { ItemRow } from '../ItemRow';
-import { LayerTile } from '../LayerIcon';
+import { LayerTile } from '../LayerTile';
 import type { Feature } from '../mapItems';
 import type { MapSelection } from '../useMapSelection';
 

@@ -16,7 +16,7 @@ import { toggleLayer, useLayerStore } from '@/stores/layerStore';
 import { spacing } from '@/theme';
 
 import type { FeatureCollection } from '../data/useFeatures';
-import { LayerTile } from '../LayerIcon';
+import { LayerTile } from '../LayerTile';
 
 const FREE_LAYERS: Layer[] = ['conflict', 'base', 'chokepoint', 'quake'];
 const PRO_LAYERS: Layer[] = ['nuclear', 'pipeline', 'cable', 'cyber', 'movement', 'energy'];
