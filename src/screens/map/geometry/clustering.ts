@@ -35,6 +35,7 @@ type PointProperties = { item: PointItem; rank: number };
 export interface ClusterIndex {
   kind: MarkerKind;
   tree: Supercluster<PointProperties>;
+  itemsByClusterId: Map<number, PointItem[]>;
 }
 
 export function getClusterLevel(zoom: number): number {
@@ -57,6 +58,8 @@ export function buildClusterIndexes(items: PointItem[]): ClusterIndex[] {
     const tree = new Supercluster<PointProperties>({
       radius: CLUSTER_RADII[kind],
       extent: 256,
+      // A node is scanned linearly, which an interpreter does slowly at the default size of 64.
+      nodeSize: 8,
       maxZoom: getClusterLevel(MAX_ZOOM),
     });
     tree.load(
@@ -68,17 +71,26 @@ export function buildClusterIndexes(items: PointItem[]): ClusterIndex[] {
           properties: { item, rank: item.layer === 'quake' ? -item.magnitude : index },
         })),
     );
-    return { kind, tree };
+    return { kind, tree, itemsByClusterId: new Map() };
   });
 }
 
-export function queryMarkers({ kind, tree }: ClusterIndex, box: BBox, level: number): MapMarker[] {
+/** Cached, because getLeaves searches the tree once for each cluster below `clusterId`. */
+function getClusterItems({ tree, itemsByClusterId }: ClusterIndex, clusterId: number): PointItem[] {
+  let items = itemsByClusterId.get(clusterId);
+  if (!items) {
+    const leaves = tree.getLeaves(clusterId, Infinity).map((leaf) => leaf.properties);
+    items = leaves.sort((first, second) => first.rank - second.rank).map(({ item }) => item);
+    itemsByClusterId.set(clusterId, items);
+  }
+  return items;
+}
+
+export function queryMarkers(index: ClusterIndex, box: BBox, level: number): MapMarker[] {
+  const { kind, tree } = index;
   return tree.getClusters(box, level).flatMap(({ geometry, properties }): MapMarker[] => {
     const hasLeaves = 'cluster_id' in properties;
-    const leaves = hasLeaves
-      ? tree.getLeaves(properties.cluster_id, Infinity).map((leaf) => leaf.properties)
-      : [properties];
-    const items = leaves.sort((first, second) => first.rank - second.rank).map(({ item }) => item);
+    const items = hasLeaves ? getClusterItems(index, properties.cluster_id) : [properties.item];
     const [primaryItem] = items;
     if (!primaryItem) return [];
 
