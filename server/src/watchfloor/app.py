@@ -67,7 +67,7 @@ def create_app(settings: Settings, dependencies: Dependencies) -> FastAPI:
     app.state.response_cache = ResponseCache(context.database, version_reader)
 
     app.add_middleware(FirstPageCacheMiddleware, cache=app.state.response_cache)
-    app.add_middleware(GZipMiddleware, compresslevel=5)
+    app.add_middleware(GZipMiddleware, compresslevel=4)
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(RateLimitMiddleware, context=context)
     register_error_handlers(app)

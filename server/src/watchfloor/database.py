@@ -25,6 +25,7 @@ from sqlalchemy.dialects import postgresql, sqlite
 from sqlalchemy.orm import DeclarativeBase, Session, registry, sessionmaker
 
 SQLITE_BUSY_TIMEOUT_SECONDS = 30
+SQLITE_MMAP_BYTES = 2**31
 
 
 class UtcDateTime(TypeDecorator[datetime]):
@@ -127,6 +128,8 @@ def _create_sqlite_engine(url: str, *, begin_statement: str) -> Engine:
         connection.execute("PRAGMA journal_mode=WAL")
         connection.execute("PRAGMA synchronous=NORMAL")
         connection.execute("PRAGMA foreign_keys=ON")
+        # Each commit empties the other connections' page caches, but not the mapped pages.
+        connection.execute(f"PRAGMA mmap_size={SQLITE_MMAP_BYTES}")
 
     @event.listens_for(engine, "begin")
     def begin_transaction(connection: Connection) -> None:

@@ -12,7 +12,7 @@ from watchfloor.news.schemas import NewsQuery
 from watchfloor.news.service import list_news
 from watchfloor.tension.coverage import load_coverage
 from watchfloor.tension.overview import build_overview
-from watchfloor.tension.service import get_overview
+from watchfloor.tension.service import find_overview
 
 
 @pytest.fixture(scope="module", params=[(0, 1), (23, 59)], ids=["start_of_day", "end_of_day"])
@@ -49,20 +49,20 @@ def test_iran_israel_scores_82_and_sets_tier_4(session, started_at, elapsed_hour
 
 
 def test_tier_rose_from_3_five_hours_before_start(session, started_at):
-    tier = get_overview(session).tier
+    tier = find_overview(session).tier
     assert (tier.previous_level, started_at - tier.changed_at) == (3, timedelta(hours=5))
 
 
 def test_last_24_hours_have_two_critical_stories(session):
-    assert get_overview(session).tier.reason.critical_story_count == 2
+    assert find_overview(session).tier.reason.critical_story_count == 2
 
 
 def test_pairs_cover_every_level(session):
-    assert {pair.level for pair in get_overview(session).pairs} == {1, 2, 3, 4}
+    assert {pair.level for pair in find_overview(session).pairs} == {1, 2, 3, 4}
 
 
 def test_activity_two_days_before_start_is_an_anomaly(session):
-    assert get_overview(session).activity[-3].anomaly is True
+    assert find_overview(session).activity[-3].anomaly is True
 
 
 def test_newest_story_has_six_publishers(newest_items):

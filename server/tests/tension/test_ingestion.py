@@ -2,7 +2,7 @@ import pytest
 
 from tests.support.feeds import build_item, build_rss
 from watchfloor.ingestion.tasks import poll_sources
-from watchfloor.tension.service import get_overview
+from watchfloor.tension.service import find_overview
 
 
 @pytest.fixture
@@ -15,7 +15,7 @@ def ingest_titles(context, clock, network, task_queue, create_source):
         poll_sources(context)
         task_queue.run_tasks(context)
         with context.database.begin_read() as session:
-            return get_overview(session).pairs[0].score
+            return find_overview(session).pairs[0].score
 
     return ingest_titles
 

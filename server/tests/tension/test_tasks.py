@@ -8,7 +8,7 @@ from watchfloor.enums import Threat
 from watchfloor.live.models import ResourceVersionRecord
 from watchfloor.live.schemas import Resource
 from watchfloor.news.models import NewsItemRecord
-from watchfloor.tension.service import get_overview
+from watchfloor.tension.service import find_overview
 from watchfloor.tension.tasks import refresh_tension
 
 
@@ -17,7 +17,7 @@ def compute_overview(context):
     def compute_overview():
         refresh_tension(context)
         with context.database.begin_read() as session:
-            return get_overview(session)
+            return find_overview(session)
 
     return compute_overview
 

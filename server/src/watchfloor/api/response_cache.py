@@ -33,8 +33,8 @@ class CacheEntry(CachedBody):
     version: int
 
 
-# A loader that computes its own ETag returns a CachedBody.
-BodyLoader = Callable[[Session], BaseModel | CachedBody]
+# A loader returns a model, its JSON, or a CachedBody if it computes its own ETag.
+BodyLoader = Callable[[Session], BaseModel | bytes | CachedBody]
 
 
 class ResponseCache:
@@ -87,9 +87,9 @@ class ResponseCache:
             content = load_body(session)
         if isinstance(content, CachedBody):
             return CacheEntry(content.etag, content.body, content.gzip_body, version)
-        body = content.model_dump_json().encode()
+        body = content if isinstance(content, bytes) else content.model_dump_json().encode()
         etag = f'W/"{hashlib.sha256(body).hexdigest()[:20]}"'
-        return CacheEntry(etag, body, gzip.compress(body, compresslevel=6), version)
+        return CacheEntry(etag, body, gzip.compress(body, compresslevel=4), version)
 
 
 def build_response(request: Request, entry: CachedBody) -> Response:

@@ -34,18 +34,20 @@ def _find_sort_keys(session: Session, *, now: datetime) -> list[int]:
     matches = select_text_matches(session, words=[], phrase_groups=SEARCH_PHRASE_GROUPS)
     # Only a bound on the text index's own key limits its scan to the window.
     index_key = matches.selected_columns[0]
-    candidates = session.execute(
+    statement = (
         matches.add_columns(NewsItemRecord.story_id, NewsItemRecord.title)
         .where(
             index_key >= compute_min_sort_key(now - MAX_MOVEMENT_AGE),
             NewsItemRecord.location.is_not(None),
         )
         .order_by(index_key.desc())
-    ).all()
+        .execution_options(yield_per=MAX_MOVEMENT_COUNT)
+    )
     sort_keys_by_story: dict[str, int] = {}
-    for sort_key, story_id, title in candidates:
-        if story_id not in sort_keys_by_story and detect_movement(title):
-            sort_keys_by_story[story_id] = sort_key
+    with session.execute(statement) as candidates:
+        for sort_key, story_id, title in candidates:
+            if story_id not in sort_keys_by_story and detect_movement(title):
+                sort_keys_by_story[story_id] = sort_key
             if len(sort_keys_by_story) == MAX_MOVEMENT_COUNT:
                 break
     return list(sort_keys_by_story.values())

@@ -3,8 +3,8 @@
 from collections.abc import Sequence
 from datetime import datetime, timedelta
 
-from sqlalchemy import func, select
-from sqlalchemy.orm import Session
+from sqlalchemy import ColumnElement, func, select
+from sqlalchemy.orm import Session, aliased
 
 from watchfloor.enums import BREAKING_THREATS, Threat
 from watchfloor.news.filters import find_sort_keys
@@ -12,7 +12,6 @@ from watchfloor.news.models import NewsItemRecord
 from watchfloor.news.schemas import (
     BreakingStories,
     NewsItem,
-    NewsLocation,
     NewsPage,
     NewsQuery,
     Story,
@@ -23,6 +22,27 @@ from watchfloor.sources.models import SourceRecord
 BREAKING_WINDOW = timedelta(hours=24)
 MAX_BREAKING_STORIES = 50
 
+_STORY_ITEM, _STORY_SOURCE = aliased(NewsItemRecord), aliased(SourceRecord)
+_SOURCE_COUNT = (
+    select(func.count(_STORY_SOURCE.publisher.distinct()))
+    .join_from(_STORY_ITEM, _STORY_SOURCE)
+    .where(_STORY_ITEM.story_id == NewsItemRecord.story_id)
+    .scalar_subquery()
+)
+# Selecting columns in one statement costs far less than loading ORM objects and their sources.
+_SELECT_ITEMS = (
+    select(
+        *(column for column in NewsItemRecord.__table__.c if column.key in NewsItem.model_fields),
+        NewsItemRecord.sort_key,
+        SourceRecord.name.label("source"),
+        SourceRecord.publisher,
+        SourceRecord.ownership,
+        _SOURCE_COUNT.label("source_count"),
+    )
+    .join_from(NewsItemRecord, SourceRecord)
+    .order_by(NewsItemRecord.sort_key)
+)
+
 
 def list_news(session: Session, query: NewsQuery) -> NewsPage:
     sort_keys = find_sort_keys(session, query, limit=query.limit + 1)
@@ -32,17 +52,11 @@ def list_news(session: Session, query: NewsQuery) -> NewsPage:
 
 
 def find_item(session: Session, item_id: str) -> NewsItem | None:
-    records = session.scalars(select(NewsItemRecord).where(NewsItemRecord.id == item_id)).all()
-    return serialize_items(session, records)[0] if records else None
+    return next(iter(_query_items(session, NewsItemRecord.id == item_id).values()), None)
 
 
 def find_story(session: Session, story_id: str) -> Story | None:
-    records = session.scalars(
-        select(NewsItemRecord)
-        .where(NewsItemRecord.story_id == story_id)
-        .order_by(NewsItemRecord.sort_key)
-    ).all()
-    items = serialize_items(session, records)
+    items = list(_query_items(session, NewsItemRecord.story_id == story_id).values())
     return Story(id=story_id, source_count=items[0].source_count, items=items) if items else None
 
 
@@ -67,40 +81,11 @@ def list_breaking_stories(session: Session, *, now: datetime) -> BreakingStories
 
 def load_items(session: Session, sort_keys: Sequence[int]) -> list[NewsItem]:
     """Return the items with the given sort_keys, in that order."""
-    records = session.scalars(select(NewsItemRecord).where(NewsItemRecord.sort_key.in_(sort_keys)))
-    indexes = {sort_key: index for index, sort_key in enumerate(sort_keys)}
-    return serialize_items(session, sorted(records, key=lambda record: indexes[record.sort_key]))
+    items = _query_items(session, NewsItemRecord.sort_key.in_(sort_keys))
+    return [items[sort_key] for sort_key in sort_keys if sort_key in items]
 
 
-def serialize_items(session: Session, records: Sequence[NewsItemRecord]) -> list[NewsItem]:
-    source_counts = _count_publishers(session, {record.story_id for record in records})
-    return [
-        NewsItem(
-            id=record.id,
-            title=record.title,
-            summary=record.summary,
-            url=record.url,
-            source=record.source.name,
-            publisher=record.source.publisher,
-            ownership=record.source.ownership,
-            published_at=record.published_at,
-            region=record.region,
-            threat=record.threat,
-            keywords=record.keywords,
-            countries=record.countries,
-            location=NewsLocation.model_validate(record.location) if record.location else None,
-            story_id=record.story_id,
-            source_count=source_counts.get(record.story_id, 1),
-        )
-        for record in records
-    ]
-
-
-def _count_publishers(session: Session, story_ids: set[str]) -> dict[str, int]:
-    rows = session.execute(
-        select(NewsItemRecord.story_id, func.count(SourceRecord.publisher.distinct()))
-        .join(NewsItemRecord.source)
-        .where(NewsItemRecord.story_id.in_(story_ids))
-        .group_by(NewsItemRecord.story_id)
-    )
-    return dict(rows.all())
+def _query_items(session: Session, condition: ColumnElement[bool]) -> dict[int, NewsItem]:
+    """Return the items that satisfy condition, by ascending sort_key."""
+    rows = session.execute(_SELECT_ITEMS.where(condition)).mappings()
+    return {row["sort_key"]: NewsItem.model_validate(dict(row)) for row in rows}

@@ -22,7 +22,7 @@ async def get_tension(
         resource=Resource.TENSION,
         # updated_at advances each minute without a new resource version.
         key=context.get_current_minute(),
-        load_body=service.get_overview,
+        load_body=service.get_overview_json,
     )
 
 

@@ -3,6 +3,7 @@
 from datetime import datetime
 from http import HTTPStatus
 
+import orjson
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
@@ -27,19 +28,21 @@ def recompute_overview(database: Database, *, now: datetime) -> None:
         _store_overview(session, overview)
 
 
-def get_overview(session: Session) -> TensionOverview:
-    overview = _find_overview(session)
-    if overview is None:
+def get_overview_json(session: Session) -> bytes:
+    """Return the stored TensionOverview unparsed, since validation is most of its cost."""
+    record = session.get(OverviewRecord, OVERVIEW_ID)
+    if record is None:
         raise ApiError(
             HTTPStatus.SERVICE_UNAVAILABLE,
             code="tension_not_ready",
             message="the worker has not computed tension scores yet",
         )
-    return overview
+    return record.body_json.encode()
 
 
 def get_pair_detail(session: Session, pair_id: str) -> TensionPairDetail:
-    pair = next((pair for pair in get_overview(session).pairs if pair.pair_id == pair_id), None)
+    pairs = orjson.loads(get_overview_json(session))["pairs"]
+    pair = next((pair for pair in pairs if pair["pairId"] == pair_id), None)
     if pair is None:
         raise NotFoundError(f"no pair has id {pair_id!r}")
     sort_keys = session.scalars(
@@ -51,7 +54,7 @@ def get_pair_detail(session: Session, pair_id: str) -> TensionPairDetail:
     return TensionPairDetail(pair=pair, related_news=load_items(session, sort_keys))
 
 
-def _find_overview(session: Session) -> TensionOverview | None:
+def find_overview(session: Session) -> TensionOverview | None:
     record = session.get(OverviewRecord, OVERVIEW_ID)
     return TensionOverview.model_validate_json(record.body_json) if record else None
 
@@ -59,7 +62,7 @@ def _find_overview(session: Session) -> TensionOverview | None:
 def _store_overview(session: Session, overview: TensionOverview) -> None:
     """Carry the tier's history into overview, store it, and notify /live if a value changed."""
     acquire_transaction_lock(session, OverviewRecord.__tablename__)
-    previous = _find_overview(session)
+    previous = find_overview(session)
     if previous is not None:
         if previous.updated_at > overview.updated_at:
             return
