@@ -4,6 +4,7 @@ Each command imports its own modules, because importing FastAPI, SQLAlchemy and 
 dominate the run time of the commands that need none of them.
 """
 
+import gc
 import sys
 from typing import Annotated
 
@@ -92,14 +93,18 @@ def classify_input(
 
     A line has a title, and optionally a summary and an ISO 8601 published_at.
     """
-    from watchfloor.classification.json_lines import InvalidLineError, classify_items, parse_items
+    # Classification makes no reference cycles, and a collection would copy the forked pages.
+    gc.disable()
+    from watchfloor.classification.json_lines import InvalidLineError, classify_lines
 
     try:
-        items = parse_items(sys.stdin.buffer.read())
+        output = classify_lines(sys.stdin.buffer.read(), include_stories=stories)
     except InvalidLineError as error:
         typer.echo(f"Error: {error}", err=True)
         raise typer.Exit(code=1) from error
-    sys.stdout.buffer.write(classify_items(items, include_stories=stories))
+    finally:
+        gc.enable()
+    sys.stdout.buffer.write(output)
 
 
 @app.command("parse-feed")

@@ -11,7 +11,9 @@ from watchfloor.classification.geography import classify_geography
 from watchfloor.classification.stories import StoryIndex
 from watchfloor.classification.threat import classify_threat
 
-BATCH_ITEM_COUNT = 1000
+BATCH_ITEM_COUNT = 200
+
+NumberedLine = tuple[int, bytes]
 
 
 class InvalidLineError(ValueError):
@@ -29,27 +31,23 @@ class InputItem(BaseModel):
         return value.replace(tzinfo=UTC) if value and not value.tzinfo else value
 
 
-def parse_items(content: bytes) -> list[InputItem]:
-    """Parse every non-blank line; raise InvalidLineError at the first invalid one."""
-    lines = content.removeprefix(codecs.BOM_UTF8).splitlines()
-    return [_parse_item(line, number) for number, line in enumerate(lines, start=1) if line.strip()]
-
-
-def classify_items(items: list[InputItem], *, include_stories: bool) -> bytes:
-    """Return one JSON line for each item, in input order."""
-    texts = [(item.title, item.summary or "") for item in items]
+def classify_lines(content: bytes, *, include_stories: bool) -> bytes:
+    """Return a JSON line for each non-blank line, or raise InvalidLineError for the first error."""
+    lines = enumerate(content.removeprefix(codecs.BOM_UTF8).splitlines(), start=1)
+    numbered_lines = [(line_number, line) for line_number, line in lines if line.strip()]
     # The first batch runs in this process, so forked workers inherit the loaded rules.
-    results = [_classify_text(text) for text in texts[:BATCH_ITEM_COUNT]]
-    if remaining_texts := texts[BATCH_ITEM_COUNT:]:
+    results = list(map(_classify_line, numbered_lines[:BATCH_ITEM_COUNT]))
+    if remaining_lines := numbered_lines[BATCH_ITEM_COUNT:]:
         with ProcessPoolExecutor() as executor:
-            results += executor.map(_classify_text, remaining_texts, chunksize=BATCH_ITEM_COUNT)
+            results += executor.map(_classify_line, remaining_lines, chunksize=BATCH_ITEM_COUNT)
     if include_stories:
-        for index, story_id in _assign_story_ids(items).items():
+        for index, story_id in _assign_story_ids(list(map(_parse_item, numbered_lines))).items():
             results[index]["story_id"] = story_id
     return b"".join(orjson.dumps(result) + b"\n" for result in results)
 
 
-def _parse_item(line: bytes, line_number: int) -> InputItem:
+def _parse_item(numbered_line: NumberedLine) -> InputItem:
+    line_number, line = numbered_line
     try:
         return InputItem.model_validate_json(line.decode())
     except UnicodeDecodeError as error:
@@ -60,8 +58,9 @@ def _parse_item(line: bytes, line_number: int) -> InputItem:
         raise InvalidLineError(": ".join(message_parts)) from error
 
 
-def _classify_text(text: tuple[str, str]) -> dict[str, object]:
-    title, summary = text
+def _classify_line(numbered_line: NumberedLine) -> dict[str, object]:
+    item = _parse_item(numbered_line)
+    title, summary = item.title, item.summary or ""
     rating = classify_threat(title=title, summary=summary)
     geography = classify_geography(title=title, summary=summary)
     return {
