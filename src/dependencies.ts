@@ -1,8 +1,8 @@
 import type { Database } from '@/database/database';
 import type { MapPrimitives } from '@/device/mapPrimitives.types';
 import type { Network } from '@/device/network.types';
-import type { Orientation } from '@/device/orientation.types';
 import type { Notifications } from '@/device/notifications.types';
+import type { Orientation } from '@/device/orientation.types';
 import type { Sharing } from '@/device/sharing.types';
 import type { TileStore } from '@/device/tileStore.types';
 import type { AppWebView } from '@/device/webView.types';
