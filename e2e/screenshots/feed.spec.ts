@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { captureScreen, getButton, getVisibleText, setScenario } from '../support/app';
 import { expect, test } from '../support/fixtures';
-import { getNewsCards, publishItem, searchNews } from '../support/news';
+import { getNewsCards, openCachedFeed, publishItem, searchNews } from '../support/news';
 
 const isNewsUrl = (url: URL) => url.pathname === '/news';
 
@@ -44,8 +44,7 @@ test('new items and older pages', async ({ page }, { project }) => {
     (url) => url.searchParams.has('cursor'),
     () => {},
   );
-  await page.goto('/feed');
-  await expect(getVisibleText(page, /^Live · /)).toBeVisible();
+  await openCachedFeed(page);
   await getNewsCards(page).nth(1).tap();
   await getButton(page, 'Back').tap();
   await page.goto('/feed');

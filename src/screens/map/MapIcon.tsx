@@ -1,3 +1,4 @@
+import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import iconPaths from '@assets/map/icon-paths.json';
@@ -11,8 +12,10 @@ interface MapIconProps {
 
 export function MapIcon({ name, size, color }: MapIconProps) {
   return (
-    <Svg width={size} height={size} viewBox="0 0 24 24" aria-hidden>
-      <Path d={iconPaths[name]} fill={color} />
-    </Svg>
+    <View aria-hidden>
+      <Svg width={size} height={size} viewBox="0 0 24 24">
+        <Path d={iconPaths[name]} fill={color} />
+      </Svg>
+    </View>
   );
 }
