@@ -19,6 +19,19 @@ test.each(['Done', 'Back'])('%s saves the note and returns to the list', async (
   expect(await screen.findByLabelText('Edit note: Check insurer notices')).toBeOnTheScreen();
 });
 
+test('a double tap on Done goes back once', async () => {
+  await typeNote('Check insurer notices');
+  const consoleError = jest.spyOn(console, 'error');
+  const doneButton = screen.getByLabelText('Done');
+
+  fireEvent.press(doneButton);
+  fireEvent.press(doneButton);
+
+  await screen.findByLabelText('Edit note: Check insurer notices');
+  // React Navigation logs an error for a second, unhandled GO_BACK.
+  expect(consoleError).not.toHaveBeenCalled();
+});
+
 test('input stops at 500 characters', async () => {
   await typeNote('a'.repeat(499));
 

@@ -1,5 +1,5 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
@@ -20,6 +20,8 @@ export function useNoteDraft({ id, note }: SavedItem): [string, (text: string) =
   const isAppActive = useIsAppActive();
   const { mutate, mutateAsync, isPending } = useSavedItemsMutation(updateSavedNote);
   const [text, setText] = useState(note);
+  // A second tap on Done during the save must not go back a second time.
+  const isClosing = useRef(false);
   const trimmedText = text.trim();
   const hasChanges = trimmedText !== note;
 
@@ -35,9 +37,12 @@ export function useNoteDraft({ id, note }: SavedItem): [string, (text: string) =
   }, [hasChanges, id, isAppActive, mutate, trimmedText]);
 
   usePreventRemove(hasChanges || isPending, ({ data }) => {
+    if (isClosing.current) return;
+    isClosing.current = true;
     const closeScreen = () => navigation.dispatch(data.action);
 
     async function confirmDiscard(): Promise<void> {
+      isClosing.current = false;
       Keyboard.dismiss();
       const isConfirmed = await showDialog({
         title: t('saved.note.failedTitle'),
