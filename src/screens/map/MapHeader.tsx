@@ -39,7 +39,9 @@ function StatusPill() {
       aria-label={joinSentences(t('common.appName'), t(`map.connection.${connection}`), time)}
       style={styles.pill}
     >
-      <MapIcon name="radar" size={20} color={colors.link} />
+      <View>
+        <MapIcon name="radar" size={20} color={colors.link} />
+      </View>
       <View style={!isStacked && styles.inlineText}>
         <Text
           variant={isStacked ? 'label' : 'headline'}
