@@ -10,6 +10,7 @@ import { setAppearance } from '@/stores/preferencesStore';
 import { createBrowserDependencies } from './createBrowserDependencies';
 import { PreviewFrame } from './preview/PreviewFrame';
 import { reinstallApp, REINSTALL_PATH } from './preview/reinstallApp';
+import { suppressDragClicks } from './preview/suppressDragClicks';
 import { createScenarioSetting } from './scenario/scenarioSetting';
 
 const MIN_FRAME_WINDOW_WIDTH = 900;
@@ -24,6 +25,7 @@ if (location.pathname === REINSTALL_PATH) {
 } else {
   // A phone detaches inactive tabs by default, and a browser does not.
   enableScreens();
+  suppressDragClicks();
   setAppearance(initialAppearanceSetting.getValue());
   const dependencies = createBrowserDependencies();
   registerRootComponent(() => <App dependencies={dependencies} />);

@@ -30,7 +30,7 @@
   box-shadow: 0 24px 64px rgb(0 0 0 / 45%);
 }
 .phone:has([data-landscape]) {
-  width: min(844px, 100vw - 440px);
+  width: min(844px, 100vw - 500px);
   height: 390px;
 }
 .phone iframe {
@@ -40,8 +40,8 @@
 }
 
 .scenario-panel {
-  width: 340px;
-  max-height: 100vh;
+  width: 400px;
+  max-height: calc(100vh - 24px);
   overflow-y: auto;
 }
 .scenario-panel h1 {
@@ -49,6 +49,7 @@
   font-size: 20px;
 }
 .scenario-panel :is(p, legend, output) {
+  margin: 0;
   color: #a9b5c6;
 }
 .scenario-panel fieldset {

@@ -7,7 +7,8 @@ export function AlertScenarios() {
       <legend>Alerts</legend>
       <SettingSelect label="Notifications" setting={notificationSetting} />
       <p>
-        Turn alerts on in Settings, then publish an item. With “tapped”, a push opens its article.
+        Turn alerts on in Settings, then publish an item. A story is pushed once, so change the
+        headline each time. With “tapped”, a push opens its article.
       </p>
     </fieldset>
   );

@@ -9,7 +9,10 @@ export function ScenarioPanel({ onReinstall }: { onReinstall: () => void }) {
   return (
     <aside className="scenario-panel">
       <h1>Scenarios</h1>
-      <p>These controls drive the development fakes. They are not part of the app.</p>
+      <p>
+        These controls drive the development fakes. They are not part of the app. In the phone,
+        Shift and the wheel scroll sideways.
+      </p>
       <NewsScenarios />
       <AlertScenarios />
       <StoreScenarios />

@@ -1,4 +1,4 @@
-import axios from 'axios';
+import axios, { type AxiosError } from 'axios';
 import { useState } from 'react';
 
 import { UPSTREAM_URL } from '../preview/serverUrls';
@@ -16,7 +16,8 @@ export function UpstreamButton({ label, path, body }: UpstreamButtonProps) {
   function sendRequest(): void {
     axios.post(UPSTREAM_URL + path, body).then(
       () => setResult(`Done at ${new Date().toLocaleTimeString()}`),
-      (error: Error) => setResult(error.message),
+      (error: AxiosError<{ message?: string }>) =>
+        setResult(error.response?.data.message ?? error.message),
     );
   }
 
