@@ -15,6 +15,7 @@ from dev.seed import prepare_database
 from dev.services import serve_api, serve_upstream, start_scheduler, start_worker
 
 DEFAULT_DATA_DIRECTORY = Path(__file__).parents[1] / "var"
+STOP_SIGNALS = (signal.SIGINT, signal.SIGTERM)
 
 
 def run_dev_server(
@@ -33,12 +34,13 @@ def run_dev_server(
         has_ticker=ticker and not live,
         started_at=datetime.now(UTC).replace(microsecond=0),
     )
-    for signal_number in (signal.SIGINT, signal.SIGTERM):
-        signal.signal(signal_number, lambda *_: sys.exit(0))
+    for signal_number in STOP_SIGNALS:
+        signal.signal(signal_number, handle_stop_signal)
     # A second run must fail before it replaces the news of the first.
     check_port(host, config.port)
     check_port(host, config.upstream_port)
 
+    typer.echo("Preparing the database. The app is offline until the API starts.")
     # A child prepares the database, because SQLite connections must not cross a fork.
     if exit_code := run_processes([prepare_database], config):
         raise typer.Exit(exit_code)
@@ -46,6 +48,13 @@ def run_dev_server(
     typer.echo(f"Upstream  {config.upstream_url}")
     services = [serve_upstream, start_worker, start_scheduler, serve_api]
     raise typer.Exit(run_processes(services, config))
+
+
+def handle_stop_signal(*_: object) -> None:
+    """Exit once. Ctrl-C arrives as several signals, and a second exit would interrupt cleanup."""
+    for signal_number in STOP_SIGNALS:
+        signal.signal(signal_number, lambda *_: None)
+    sys.exit(0)
 
 
 def check_port(host: str, port: int) -> None:
