@@ -39,9 +39,7 @@ function StatusPill() {
       aria-label={joinSentences(t('common.appName'), t(`map.connection.${connection}`), time)}
       style={styles.pill}
     >
-      <View>
-        <MapIcon name="radar" size={20} color={colors.link} />
-      </View>
+      <MapIcon name="radar" size={20} color={colors.link} />
       <View style={!isStacked && styles.inlineText}>
         <Text
           variant={isStacked ? 'label' : 'headline'}
