@@ -11,13 +11,16 @@ import { createBrowserTileStore, leafletMapPrimitives } from './fakes/map';
 import { browserNotifications } from './fakes/notifications/browserNotifications';
 import { browserStore } from './fakes/store/browserStore';
 import { API_URL } from './preview/serverUrls';
+import { waitForStorage } from './preview/waitForStorage';
 
 export function createBrowserDependencies(): AppDependencies {
+  const storagePromise = waitForStorage();
+
   return {
     apiUrl: API_URL,
     network: browserNetwork,
     notifications: browserNotifications,
-    openDatabase: openDatabaseAsync,
+    openDatabase: (name) => storagePromise.then(() => openDatabaseAsync(name)),
     orientation: browserOrientation,
     secureStore: browserSecureStore,
     sharing: browserSharing,
