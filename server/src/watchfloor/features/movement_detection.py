@@ -1,6 +1,7 @@
 """Decides whether a headline reports a military deployment or exercise as a fact."""
 
 import re
+from functools import lru_cache
 
 from watchfloor.classification.tokens import tokenize_text
 from watchfloor.features.attributes import MovementKind
@@ -61,6 +62,8 @@ SEARCH_PHRASE_GROUPS = [
 ]
 
 
+# Each refresh of the list tests the same week of titles again.
+@lru_cache(maxsize=4096)
 def detect_movement(title: str) -> MovementKind | None:
     text = " ".join(tokenize_text(title).words)
     if "?" in title or _NON_FACTUAL.search(text):
