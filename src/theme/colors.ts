@@ -58,11 +58,11 @@ const light: Palette = {
   onButton: '#FFFFFF',
   pro: '#D9A441',
   onPro: '#1A1405',
-  success: '#04704F',
+  success: '#036848',
 
   critical: '#B02E2E',
-  high: '#A8480F',
-  medium: '#805F00',
+  high: '#9C410C',
+  medium: '#785900',
   low: '#5B5F66',
 
   mapWater: '#D8E6F3',
